@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+
+import { PhoneRoot } from './PhoneRoot';
+
+registerRootComponent(PhoneRoot);
