@@ -1,0 +1,91 @@
+import type { CalendarDate } from '../domain/calendar-date';
+import type { Reminder } from '../domain/reminder';
+import { MAX_PENDING_REMINDERS } from '../domain/sync-plan';
+import type { Database } from '../services/database';
+
+import { JSON_LIST, upsertRows, type Table } from './sql';
+
+const REMINDERS: Table = {
+  name: 'reminders',
+  columns: [
+    'id',
+    'itemId',
+    'dateField',
+    'keyDate',
+    'offsetDays',
+    'fireAt',
+    'notificationId',
+    'state',
+  ],
+};
+const COLUMNS = REMINDERS.columns.join(', ');
+
+/** Lists the reminders of `itemIds` in every state, soonest first. */
+export function listReminders(database: Database, itemIds: string[]): Promise<Reminder[]> {
+  return database.queryRows(
+    `SELECT ${COLUMNS} FROM reminders WHERE itemId IN ${JSON_LIST} ORDER BY fireDate`,
+    [JSON.stringify(itemIds)],
+  );
+}
+
+/**
+ * Lists, soonest first, the scheduled reminders that a sync can affect: those due by `today`,
+ * those that the scheduler holds, and the next ones up to the first that it has no room for.
+ */
+export function listRemindersToSync(database: Database, today: CalendarDate): Promise<Reminder[]> {
+  return database.queryRows(
+    `SELECT ${COLUMNS} FROM reminders WHERE rowid IN (
+       SELECT rowid FROM reminders WHERE state = 'scheduled' AND fireDate <= ?
+       UNION SELECT rowid FROM reminders WHERE notificationId IS NOT NULL
+       UNION SELECT * FROM (
+         SELECT rowid FROM reminders WHERE state = 'scheduled' AND fireDate > ?
+         ORDER BY fireDate, id LIMIT ?
+       )
+     )
+     ORDER BY fireDate, id`,
+    // A reminder that fired before a flight west can be dated after `today`, so leave a margin.
+    [today, today, 2 * MAX_PENDING_REMINDERS + 1],
+  );
+}
+
+export async function readItemTitles(
+  database: Database,
+  reminders: Reminder[],
+): Promise<Map<string, string>> {
+  const rows = await database.queryRows<{ id: string; title: string }>(
+    `SELECT id, title FROM items WHERE id IN ${JSON_LIST}`,
+    [JSON.stringify(reminders.map(({ itemId }) => itemId))],
+  );
+  return new Map(rows.map(({ id, title }) => [id, title]));
+}
+
+export async function findReminderItemId(
+  database: Database,
+  reminderId: string,
+): Promise<string | null> {
+  const [row] = await database.queryRows<{ itemId: string }>(
+    'SELECT itemId FROM reminders WHERE id = ?',
+    [reminderId],
+  );
+  return row?.itemId ?? null;
+}
+
+export function upsertReminders(database: Database, reminders: Reminder[]): Promise<void> {
+  return upsertRows(database, REMINDERS, reminders);
+}
+
+/** Updates only rows that are still scheduled, since a save may have run since they were read. */
+export async function updateScheduledReminders(
+  database: Database,
+  reminders: Reminder[],
+): Promise<void> {
+  if (reminders.length === 0) return;
+  await database.run(
+    `UPDATE reminders SET
+       state = value ->> 'state',
+       fireAt = value ->> 'fireAt',
+       notificationId = value ->> 'notificationId'
+     FROM json_each(?) WHERE reminders.id = value ->> 'id' AND +state = 'scheduled'`,
+    [JSON.stringify(reminders)],
+  );
+}

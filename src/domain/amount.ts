@@ -1,0 +1,43 @@
+import { getFractionDigitCount } from './currency';
+
+export type DecimalSeparator = '.' | ',';
+
+/** Digits, or groups of three with one kind of separator between them. */
+const INTEGER_PATTERN = /^(\d*|[1-9]\d{0,2}([.,])\d{3}(\2\d{3})*)$/;
+
+/** Returns the index of the decimal separator in `text`, or -1 when it has none. */
+function findDecimalIndex(text: string, localeSeparator: DecimalSeparator): number {
+  const index = Math.max(text.lastIndexOf('.'), text.lastIndexOf(','));
+  const separator = text[index];
+  if (separator === undefined || text.indexOf(separator) !== index) return -1;
+  const isLocaleGrouping = separator !== localeSeparator && INTEGER_PATTERN.test(text);
+  return isLocaleGrouping ? -1 : index;
+}
+
+/**
+ * Reads an amount typed with either decimal separator, and returns an exact decimal string with
+ * the currency's number of decimals. Returns null when `input` is not such an amount.
+ */
+export function parseAmount(
+  input: string,
+  currency: string,
+  localeSeparator: DecimalSeparator,
+): string | null {
+  const text = input.replace(/[\s'’]/g, '');
+  if (!/^[\d.,]*\d[\d.,]*$/.test(text)) return null;
+
+  const decimalIndex = findDecimalIndex(text, localeSeparator);
+  const integerPart = decimalIndex === -1 ? text : text.slice(0, decimalIndex);
+  const fractionPart = decimalIndex === -1 ? '' : text.slice(decimalIndex + 1);
+  const fractionDigitCount = getFractionDigitCount(currency);
+  if (!INTEGER_PATTERN.test(integerPart) || fractionPart.length > fractionDigitCount) return null;
+
+  const integerDigits = integerPart.replace(/[.,]/g, '').replace(/^0+/, '') || '0';
+  if (fractionDigitCount === 0) return integerDigits;
+  return `${integerDigits}.${fractionPart.padEnd(fractionDigitCount, '0')}`;
+}
+
+/** Writes a stored amount with the locale's decimal separator and no grouping. */
+export function localizeAmount(amount: string, separator: DecimalSeparator): string {
+  return amount.replace('.', separator);
+}

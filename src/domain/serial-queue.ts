@@ -1,0 +1,11 @@
+/** Runs each task after all the earlier ones have settled. */
+export type SerialQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+export function createSerialQueue(): SerialQueue {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = lastTask.then(task);
+    lastTask = result.catch(() => undefined);
+    return result;
+  };
+}

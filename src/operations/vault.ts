@@ -1,0 +1,26 @@
+import { v4 as createUuid } from 'uuid';
+
+import { readSettings } from '../database/settings';
+import type { VaultDatabase } from '../database/vault-database';
+import type { SerialQueue } from '../domain/serial-queue';
+import { getLocalization, type Localization } from '../i18n/localization';
+import type { Services } from '../services/services';
+
+/** The open vault of one launch. Every operation takes it as its first parameter. */
+export interface Vault {
+  services: Services;
+  database: VaultDatabase;
+  enqueueSync: SerialQueue;
+  /** Decodes one full-size image at a time, to bound memory. */
+  enqueueThumbnail: SerialQueue;
+  hasLastSyncFailed: boolean;
+}
+
+export function createId({ services }: Vault): string {
+  return createUuid({ random: services.cryptography.getRandomBytes(16) });
+}
+
+export async function readLocalization({ database, services }: Vault): Promise<Localization> {
+  const { language } = await database.read(readSettings);
+  return getLocalization(language, services.device.getLocale().languageTags);
+}

@@ -1,0 +1,50 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Attachment } from './domain/attachment';
+import type { ItemType } from './domain/item';
+
+export type TabParamList = {
+  Home: undefined;
+  Library: undefined;
+  Settings: undefined;
+};
+
+export type LegalPage = 'privacy' | 'terms';
+
+export type RootParamList = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  TypePicker: undefined;
+  /** Edits the item or draft with `itemId`, or else starts a new item of `type` under that id. */
+  ItemEditor: { itemId: string; type: ItemType };
+  ItemDetail: { itemId: string };
+  Renew: { itemId: string };
+  /** A file opened from the editor is read-only, since nothing may change before Save. */
+  AttachmentViewer: { attachment: Attachment; isReadOnly: boolean };
+  /** Adds one PDF to the stored draft of `itemId`. */
+  Scanner: { itemId: string };
+  Backup: undefined;
+  Restore: undefined;
+  CheckBackup: undefined;
+  Export: undefined;
+  /** `isAddingItem` continues to the type picker once Premium is active. */
+  Paywall: { isAddingItem: boolean };
+  About: undefined;
+  Legal: { page: LegalPage };
+  Licenses: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<
+  RootParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+    interface RootParamList extends AppParamList {}
+  }
+}
+
+type AppParamList = RootParamList;
