@@ -4,8 +4,7 @@ body > div[style*='safe-area-inset-top'] {
 }
 
 /* A phone shows a caret instead of a focus ring, and no permanent scroll bar. */
-#root :is(input, textarea),
-[aria-modal] :is(input, textarea) {
+:is(#root, [aria-modal]) :is(input, textarea, div:not([role])) {
   outline: none;
 }
 
