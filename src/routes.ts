@@ -2,7 +2,8 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Attachment } from './domain/attachment';
-import type { ItemType } from './domain/item';
+import type { Item, ItemType } from './domain/item';
+import type { KeyDate } from './domain/key-dates';
 
 export type TabParamList = {
   Home: undefined;
@@ -19,7 +20,7 @@ export type RootParamList = {
   /** Edits the item or draft with `itemId`, or else starts a new item of `type` under that id. */
   ItemEditor: { itemId: string; type: ItemType };
   ItemDetail: { itemId: string };
-  Renew: { itemId: string };
+  Renew: { item: Item; keyDate: KeyDate };
   /** A file opened from the editor is read-only, since nothing may change before Save. */
   AttachmentViewer: { attachment: Attachment; isReadOnly: boolean };
   /** Adds one PDF to the stored draft of `itemId`. */

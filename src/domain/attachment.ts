@@ -29,6 +29,7 @@ export const FILE_FORMATS: Record<AttachmentKind, { extension: string; mimeType:
 /** What an attachment's tile can draw: a thumbnail for an image, the file itself for a PDF. */
 export interface AttachmentPreview {
   attachment: Attachment;
-  status: 'ready' | 'missing' | 'unavailable';
+  isMissing: boolean;
+  /** Undefined while loading, and when the thumbnail cannot be made. */
   uri?: string;
 }

@@ -10,7 +10,7 @@ export interface DatedItem {
 
 export interface HomeSummary {
   /** Ordered by key date. */
-  needsAttention: Item[];
+  needsAttention: DatedItem[];
   recentlyAdded: Item[];
   /** The first key date after the attention window. */
   nextUp: DatedItem | null;
@@ -26,9 +26,7 @@ export function summarizeHome(items: Item[], window: AttentionWindow): HomeSumma
     .sort((first, second) => compareByDate(first.keyDate, second.keyDate));
 
   return {
-    needsAttention: datedItems
-      .filter(({ keyDate }) => keyDate.date <= window.lastDate)
-      .map(({ item }) => item),
+    needsAttention: datedItems.filter(({ keyDate }) => keyDate.date <= window.lastDate),
     recentlyAdded: items.slice(0, RECENT_ITEM_COUNT),
     nextUp: datedItems.find(({ keyDate }) => keyDate.date > window.lastDate) ?? null,
   };

@@ -30,6 +30,8 @@ export const DATE_FIELDS = [
   'noticeDeadline',
 ] as const;
 export const OFFSET_DAYS = [60, 30, 7] as const;
+export const MAX_WARRANTY_MONTHS = 240;
+export const MAX_NOTICE_COUNT = 365;
 
 export type ItemType = (typeof ITEM_TYPES)[number];
 export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
@@ -95,7 +97,7 @@ const productShape = {
   warrantyMonths: z
     .int()
     .min(0, toIssue('warrantyInvalid'))
-    .max(240, toIssue('warrantyInvalid'))
+    .max(MAX_WARRANTY_MONTHS, toIssue('warrantyInvalid'))
     .default(0),
   price: amountSchema,
   currency: currencySchema,
@@ -114,7 +116,7 @@ const documentShape = {
 };
 
 const noticePeriodSchema = z.object({
-  count: z.int().min(1, toIssue('noticeInvalid')).max(365, toIssue('noticeInvalid')),
+  count: z.int().min(1, toIssue('noticeInvalid')).max(MAX_NOTICE_COUNT, toIssue('noticeInvalid')),
   unit: z.enum(NOTICE_UNITS),
 });
 

@@ -1,6 +1,7 @@
 import type { DecimalSeparator } from '../domain/amount';
 import { toCalendarDate, type CalendarDate } from '../domain/calendar-date';
 import { getFractionDigitCount } from '../domain/currency';
+import { memoize } from '../domain/memoize';
 
 const DATE_STYLES = {
   /** 20 February 2027 */
@@ -30,16 +31,7 @@ export interface Formatter {
   formatSize(sizeBytes: number): string;
 }
 
-/** Building an Intl formatter is slow on Hermes, so each is built once, on first use. */
-function memoize<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Value {
-  const values = new Map<Key, Value>();
-  return (key) => {
-    const value = values.get(key) ?? createValue(key);
-    values.set(key, value);
-    return value;
-  };
-}
-
+/** Building an Intl formatter is slow on Hermes, so each is built once. */
 export function createFormatter(languageTag: string): Formatter {
   // Dates and hours are written and read in UTC, so a cached formatter survives a change of zone.
   const getDateFormat = memoize(

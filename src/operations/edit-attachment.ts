@@ -1,7 +1,6 @@
 import { deleteAttachments, updateFileName, updatePageCount } from '../database/attachments';
 import { recordChange } from '../database/settings';
 import type { Attachment } from '../domain/attachment';
-import { buildFileName } from '../domain/file-name';
 
 import { deleteAttachmentFiles } from './attachment-files';
 import type { Vault } from './vault';
@@ -9,10 +8,10 @@ import type { Vault } from './vault';
 export function renameAttachment(
   vault: Vault,
   attachment: Attachment,
-  name: string,
+  fileName: string,
 ): Promise<void> {
   return vault.database.write(async (transaction) => {
-    await updateFileName(transaction, attachment.id, buildFileName(name, attachment.kind));
+    await updateFileName(transaction, attachment.id, fileName);
     await recordChange(transaction, vault.services.clock.getNow());
   });
 }

@@ -17,6 +17,7 @@ export async function openVault(services: Services): Promise<Vault> {
     enqueueSync: createSerialQueue(),
     enqueueThumbnail: createSerialQueue(),
     hasLastSyncFailed: false,
+    openSystemViewCount: 0,
   };
 
   // Recovery reads picker copies, so it runs first. A failure in tidying must not lock anyone out.

@@ -10,7 +10,7 @@ import type { OutgoingFile } from '../services/sharing';
 
 import { findAttachmentUri } from './attachment-files';
 import { createTemporaryPath } from './temporary-files';
-import { readLocalization, type Vault } from './vault';
+import { readLocalization, showSystemView, type Vault } from './vault';
 
 /**
  * Copies the files that exist to the cache under their display names. The copies stay until the
@@ -51,12 +51,12 @@ export async function shareItem(vault: Vault, item: Item): Promise<number> {
   const attachments = await vault.database.read((database) => listAttachments(database, item.id));
   const text = buildSummary(item, toCalendarDate(clock.getNow()), await readLocalization(vault));
   const files = await copyForSharing(vault, attachments);
-  await sharing.shareMessage({ title: item.title, text, files });
+  await showSystemView(vault, () => sharing.shareMessage({ title: item.title, text, files }));
   return attachments.length - files.length;
 }
 
 export async function shareAttachment(vault: Vault, attachment: Attachment): Promise<void> {
   const [file] = await copyForSharing(vault, [attachment]);
   if (!file) throw new Error(`file ${attachment.relativePath} is missing`);
-  await vault.services.sharing.shareFile(file);
+  await showSystemView(vault, () => vault.services.sharing.shareFile(file));
 }

@@ -143,8 +143,9 @@ async function scheduleUpcoming(
   options: SyncOptions,
 ): Promise<void> {
   const ensureScheduled = async (notification: ScheduledNotification): Promise<void> => {
-    if (options.rescheduleAll || !isPending(state, notification))
+    if (options.rescheduleAll || !isPending(state, notification)) {
       await schedule(vault, notification);
+    }
   };
 
   const changedReminders: Reminder[] = [];

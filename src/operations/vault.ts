@@ -14,6 +14,8 @@ export interface Vault {
   /** Decodes one full-size image at a time, to bound memory. */
   enqueueThumbnail: SerialQueue;
   hasLastSyncFailed: boolean;
+  /** How many pickers, scanners, share sheets and save dialogs the app has open. */
+  openSystemViewCount: number;
 }
 
 export function createId({ services }: Vault): string {
@@ -23,4 +25,17 @@ export function createId({ services }: Vault): string {
 export async function readLocalization({ database, services }: Vault): Promise<Localization> {
   const { language } = await database.read(readSettings);
   return getLocalization(language, services.device.getLocale().languageTags);
+}
+
+/** Wraps every call that shows a system view, during which the app lock waits longer. */
+export async function showSystemView<Result>(
+  vault: Vault,
+  show: () => Promise<Result>,
+): Promise<Result> {
+  vault.openSystemViewCount += 1;
+  try {
+    return await show();
+  } finally {
+    vault.openSystemViewCount -= 1;
+  }
 }

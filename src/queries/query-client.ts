@@ -4,8 +4,12 @@ import { QueryClient } from '@tanstack/react-query';
 export type QueryScope =
   /** Lists of items, which only a change to an item affects. */
   | 'lists'
-  /** Settings, plan, reminders, drafts and single items: cheap to read again after any change. */
+  /** The drafts left by an earlier launch. An open editor does not refresh them. */
+  | 'drafts'
+  /** Settings, plan, reminders and single items: cheap to read again after any change. */
   | 'state';
+
+export const ALL_SCOPES: QueryScope[] = ['state', 'lists', 'drafts'];
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({

@@ -12,6 +12,10 @@ export type PurchaseResult =
   | { status: 'cancelled' }
   | { status: 'failed'; reason: PurchaseFailureReason };
 
+/** How a purchase or restore ended, as the owner is told. */
+export type StoreOutcome =
+  'active' | 'pending' | 'cancelled' | 'nothingToRestore' | 'unavailable' | PurchaseFailureReason;
+
 /** The annual subscription. Every method rejects when the store cannot be reached. */
 export interface Billing {
   /** Returns the store's localized annual price. */

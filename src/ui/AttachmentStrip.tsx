@@ -16,13 +16,14 @@ import { MAX_BAR_FONT_SCALE, RADII, SPACING } from './tokens';
 
 const TILE_WIDTH = 92;
 
-function Thumbnail({ attachment, uri, status }: AttachmentPreview): ReactNode {
+function Thumbnail({ attachment, uri, isMissing }: AttachmentPreview): ReactNode {
   const { PdfView } = useServices().views;
   const [pdfFailure, setPdfFailure] = useState<string>();
 
-  if (status === 'missing') return <Icon name="help-circle-outline" size={28} color="danger" />;
-  if (pdfFailure === 'password')
+  if (isMissing) return <Icon name="help-circle-outline" size={28} color="danger" />;
+  if (pdfFailure === 'password') {
     return <Icon name="lock-closed-outline" size={28} color="textTertiary" />;
+  }
   if (!uri || pdfFailure) {
     return (
       <Icon
@@ -56,14 +57,14 @@ function AttachmentTile({
 }: TileActions & { preview: AttachmentPreview }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const { attachment, status } = preview;
+  const { attachment, isMissing } = preview;
   const { kind, pageCount } = attachment;
   const name = removeExtension(attachment.fileName);
   const label = [
     name,
     t(`attachments.kind.${kind}`),
     kind === 'pdf' && pageCount > 0 && t('attachments.pageCount', { count: pageCount }),
-    status === 'missing' && t('attachments.missing'),
+    isMissing && t('attachments.missing'),
   ];
 
   return (
@@ -90,11 +91,11 @@ function AttachmentTile({
         </View>
         <Text
           variant="caption"
-          color={status === 'missing' ? 'danger' : 'textTertiary'}
+          color={isMissing ? 'danger' : 'textTertiary'}
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
-          {status === 'missing' ? t('attachments.missing') : name}
+          {isMissing ? t('attachments.missing') : name}
         </Text>
       </Touchable>
       {onRemove && (

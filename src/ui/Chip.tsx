@@ -13,6 +13,8 @@ interface ChipProps {
   isSelected: boolean;
   /** Draws a dashed outline for a choice that has no effect at the moment. It stays operable. */
   isInactive?: boolean;
+  /** Stretches the chip so that a group of them forms even columns. */
+  isGridCell?: boolean;
   onPress: () => void;
 }
 
@@ -21,6 +23,7 @@ export function Chip({
   role,
   isSelected,
   isInactive = false,
+  isGridCell = false,
   onPress,
 }: ChipProps): ReactNode {
   const colors = useColors();
@@ -34,7 +37,7 @@ export function Chip({
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, isGridCell && styles.gridCell]}
     >
       <View
         style={[
@@ -60,6 +63,7 @@ export function ChipGroup(props: Omit<ViewProps, 'style'>): ReactNode {
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   target: { maxWidth: '100%', justifyContent: 'center', paddingVertical: SPACING.xs },
+  gridCell: { minWidth: '22%', flexGrow: 1 },
   chip: {
     minHeight: 36,
     flexDirection: 'row',

@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { createContext, use, useCallback, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -17,6 +17,13 @@ import { SPACING } from './tokens';
 /** Keeps a focused field's error line above the keyboard too. */
 const KEYBOARD_CLEARANCE = 56;
 
+const ScrollToViewContext = createContext<(view: View) => void>(() => undefined);
+
+/** Returns the function that scrolls the enclosing `StackScreen` to one of its views. */
+export function useScrollToView(): (view: View) => void {
+  return use(ScrollToViewContext);
+}
+
 interface StackScreenProps {
   header: HeaderProps;
   isModal?: boolean;
@@ -24,7 +31,6 @@ interface StackScreenProps {
   notice?: ReactNode;
   /** The screen's buttons, which stay at the bottom and above the keyboard. */
   footer?: ReactNode;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
@@ -34,7 +40,6 @@ export function StackScreen({
   isModal,
   notice,
   footer,
-  scrollRef,
   children,
 }: StackScreenProps): ReactNode {
   const { background } = useColors();
@@ -42,6 +47,15 @@ export function StackScreen({
   const bottomPadding = useBottomPadding();
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
   const footerHeight = footer ? measuredFooterHeight : 0;
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+
+  const scrollToView = useCallback((view: View) => {
+    if (!contentRef.current) return;
+    view.measureLayout(contentRef.current, (_left, top) => {
+      scrollRef.current?.scrollTo({ y: Math.max(0, top - SPACING.xxl) });
+    });
+  }, []);
 
   return (
     <ScreenFrame isModal={isModal}>
@@ -55,6 +69,7 @@ export function StackScreen({
         contentContainerStyle={styles.scrollContent}
       >
         <View
+          ref={contentRef}
           style={[
             layoutStyles.column,
             layoutStyles.stack,
@@ -62,7 +77,7 @@ export function StackScreen({
             { paddingBottom: footer ? SPACING.lg : bottomPadding },
           ]}
         >
-          {children}
+          <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
         </View>
       </KeyboardAwareScrollView>
       {footer ? (

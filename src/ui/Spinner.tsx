@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, type ActivityIndicatorProps } from 'react-native';
+
+import { useColors } from './theme';
+
+export function Spinner(props: ActivityIndicatorProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={useColors().textTertiary}
+      {...props}
+    />
+  );
+}
