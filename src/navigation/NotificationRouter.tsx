@@ -1,0 +1,23 @@
+import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
+
+import { useNotificationTaps } from '../queries/reminders';
+import type { RootParamList } from '../routes';
+
+/** Screens that can hold unsaved work, which a tap must not close. */
+const WORK_ROUTES: string[] = ['ItemEditor', 'Backup', 'Restore'] satisfies (keyof RootParamList)[];
+
+/** Opens the item of a tapped notification, or Home when the item is gone. */
+export function NotificationRouter({
+  navigation,
+}: {
+  navigation: NavigationContainerRef<RootParamList>;
+}): null {
+  useNotificationTaps((itemId) => {
+    const hasOpenWork = navigation
+      .getRootState()
+      ?.routes.some(({ name }) => WORK_ROUTES.includes(name));
+    if (!hasOpenWork) navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
+    if (itemId !== null) navigation.dispatch(StackActions.push('ItemDetail', { itemId }));
+  });
+  return null;
+}
