@@ -32,7 +32,9 @@ export function DateField({ label, value, error, onChange, onClear }: DateFieldP
   return (
     <View style={styles.field}>
       <SplitLine>
-        <Text color={error ? 'danger' : 'textPrimary'}>{label}</Text>
+        <Text color={error ? 'danger' : 'textPrimary'} style={styles.label}>
+          {label}
+        </Text>
         <View style={styles.controls}>
           <ValuePill
             label={label}
@@ -65,6 +67,7 @@ export function DateField({ label, value, error, onChange, onClear }: DateFieldP
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs + 2 },
+  label: { paddingVertical: SPACING.xs },
   controls: { flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   clear: { marginRight: -SPACING.md },
 });

@@ -5,7 +5,7 @@ import { ScreenFrame } from './ScreenFrame';
 import { Text } from './Text';
 import { Illustration, type IllustrationName } from './illustrations/Illustration';
 import { layoutStyles, useBottomPadding } from './layout';
-import { useIsLargeText } from './theme';
+import { useIsCompact } from './theme';
 import { SPACING } from './tokens';
 
 interface MessageProps {
@@ -16,11 +16,16 @@ interface MessageProps {
 
 /** An illustration with a large title, centred in the height that it is given. */
 export function Message({ illustration, title, message }: MessageProps): ReactNode {
-  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompact();
   return (
     <ScrollView tabIndex={0} contentContainerStyle={[layoutStyles.column, styles.message]}>
-      <Illustration name={illustration} height={isLargeText ? 140 : 230} />
-      <Text role="heading" variant="pageTitle" isCentered style={styles.title}>
+      <Illustration name={illustration} height={230} />
+      <Text
+        role="heading"
+        variant={isCompact ? 'hero' : 'pageTitle'}
+        isCentered
+        style={styles.title}
+      >
         {title}
       </Text>
       <Text color="textSecondary" isCentered>

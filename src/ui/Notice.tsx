@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
   withActions: { paddingBottom: 0 },
   body: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl },
-  action: { maxWidth: '100%', justifyContent: 'center' },
+  action: { maxWidth: '100%', justifyContent: 'center', paddingVertical: SPACING.sm },
   actionLabel: { textDecorationLine: 'underline' },
 });

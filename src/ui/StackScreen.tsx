@@ -16,6 +16,7 @@ import { SPACING } from './tokens';
 
 /** Keeps a focused field's error line above the keyboard too. */
 const KEYBOARD_CLEARANCE = 56;
+const COLLAPSE_OFFSET = 100;
 
 const ScrollToViewContext = createContext<(view: View) => void>(() => undefined);
 
@@ -26,6 +27,8 @@ export function useScrollToView(): (view: View) => void {
 
 interface StackScreenProps {
   header: HeaderProps;
+  /** Moves into the header once the content's own heading has scrolled away. */
+  collapsedTitle?: string;
   isModal?: boolean;
   /** Stays below the header while the content scrolls. */
   notice?: ReactNode;
@@ -37,16 +40,19 @@ interface StackScreenProps {
 /** A screen above the tabs, with scrolling content that stays clear of the keyboard. */
 export function StackScreen({
   header,
+  collapsedTitle,
   isModal,
   notice,
   footer,
   children,
 }: StackScreenProps): ReactNode {
-  const { background } = useColors();
+  const { background, border } = useColors();
   const bottomInset = useSafeAreaInsets().bottom;
   const bottomPadding = useBottomPadding();
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
   const footerHeight = footer ? measuredFooterHeight : 0;
+  const [isScrolled, setIsScrolled] = useState(false);
+  const [isCollapsed, setIsCollapsed] = useState(false);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
 
@@ -59,11 +65,17 @@ export function StackScreen({
 
   return (
     <ScreenFrame isModal={isModal}>
-      <Header {...header} />
+      <Header title={isCollapsed ? collapsedTitle : undefined} {...header} />
       {notice ? <View style={[layoutStyles.column, styles.notice]}>{notice}</View> : null}
+      <View style={[styles.hairline, isScrolled && { backgroundColor: border }]} />
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={KEYBOARD_CLEARANCE + footerHeight}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent: { contentOffset } }) => {
+          setIsScrolled(contentOffset.y > SPACING.xs);
+          setIsCollapsed(contentOffset.y > COLLAPSE_OFFSET);
+        }}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
@@ -100,6 +112,7 @@ export function StackScreen({
 
 const styles = StyleSheet.create({
   notice: { paddingBottom: SPACING.sm },
+  hairline: { height: StyleSheet.hairlineWidth },
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, paddingTop: SPACING.xs },
   footer: { paddingTop: SPACING.sm, gap: SPACING.xs },

@@ -32,7 +32,7 @@ export function Text({
       android_hyphenationFrequency="normal"
       style={[
         TYPOGRAPHY[variant],
-        { color: colors[color], flexShrink: 1 },
+        { color: colors[color], flexShrink: 1, minWidth: 0 },
         isCentered && { textAlign: 'center' },
         style,
       ]}

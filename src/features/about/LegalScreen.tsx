@@ -22,7 +22,7 @@ export function LegalScreen({ route }: RootScreenProps<'Legal'>): ReactNode {
   const { t } = useTranslation();
   const { page } = route.params;
   return (
-    <StackScreen isModal header={{ exit: 'close' }}>
+    <StackScreen isModal header={{ exit: 'close' }} collapsedTitle={t(`about.${page}.title`)}>
       <PageTitle title={t(`about.${page}.title`)} />
       <Card tabIndex={0}>
         {SECTIONS[page].map((section) => (

@@ -43,7 +43,7 @@ function LicenseRow({
 export function LicensesScreen(): ReactNode {
   const { t } = useTranslation();
   return (
-    <StackScreen header={{ exit: 'back' }}>
+    <StackScreen header={{ exit: 'back' }} collapsedTitle={t('about.licenses')}>
       <PageTitle title={t('about.licenses')} />
       <Card>
         {licenses.packages.map((entry) => (

@@ -84,7 +84,7 @@ export function AttachmentViewerScreen({
       {!isReadOnly && (
         <Toolbar>
           <ToolButton
-            icon="pencil-outline"
+            icon="create-outline"
             label={t('attachments.viewer.rename')}
             onPress={renameSheet.open}
           />

@@ -66,6 +66,7 @@ export function ExportScreen({ navigation }: RootScreenProps<'Export'>): ReactNo
               title={t('common.itemCount', { count })}
               subtitle={t('export.summary')}
             />
+            <Notice tone="warning" message={t('export.warning')} />
             <Section title={t('export.format')}>
               <RadioList
                 label={t('export.format')}
@@ -78,7 +79,6 @@ export function ExportScreen({ navigation }: RootScreenProps<'Export'>): ReactNo
                 onSelect={setFormat}
               />
             </Section>
-            <Notice tone="warning" message={t('export.warning')} />
           </>
         )}
       </QueryContent>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { DatedItem } from '../../domain/home-summary';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { joinParts } from '../../i18n/item-text';
-import { useAttentionWindow } from '../../queries/device-state';
+import { useAttentionWindow, useToday } from '../../queries/device-state';
 import { useHomeSummary } from '../../queries/items';
 import { useCanCreateItem } from '../../queries/premium';
 import { Card } from '../../ui/Card';
@@ -26,12 +26,13 @@ import { DraftNotices } from './DraftNotices';
 import { ReminderBanner } from './ReminderBanner';
 
 function NothingDueCard({ nextUp }: { nextUp: DatedItem | null }): ReactNode {
-  const { t, formatDate } = useLocalization();
+  const { t, formatNearDate } = useLocalization();
+  const today = useToday();
   const navigation = useNavigation();
   const subtitle = nextUp
     ? t('home.nothingDue.next', {
         title: nextUp.item.title,
-        date: formatDate(nextUp.keyDate.date, 'short'),
+        date: formatNearDate(nextUp.keyDate.date, today),
       })
     : t('home.nothingDue.none');
 

@@ -53,7 +53,11 @@ export function ItemDetailScreen({ navigation, route }: RootScreenProps<'ItemDet
   }
 
   return (
-    <StackScreen header={{ exit: 'back', actions }} notice={renderShareNotice()}>
+    <StackScreen
+      header={{ exit: 'back', actions }}
+      collapsedTitle={item?.title}
+      notice={renderShareNotice()}
+    >
       <QueryContent query={query}>
         {(record) =>
           record ? (

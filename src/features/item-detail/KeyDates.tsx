@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 
 import { listKeyDates } from '../../domain/key-dates';
 import { computeNoticeDeadline } from '../../domain/notice-deadline';
@@ -44,29 +44,30 @@ export function KeyDates({
   }
   return (
     <>
-      {keyDates.map((keyDate) => (
-        <KeyDateCard
-          key={keyDate.dateField}
-          item={item}
-          keyDate={keyDate}
-          window={window}
-          reminders={reminders.filter(
-            (reminder) =>
-              reminder.dateField === keyDate.dateField && reminder.keyDate === keyDate.date,
+      {keyDates.map((keyDate, index) => (
+        <Fragment key={keyDate.dateField}>
+          <KeyDateCard
+            item={item}
+            keyDate={keyDate}
+            window={window}
+            reminders={reminders.filter(
+              (reminder) =>
+                reminder.dateField === keyDate.dateField && reminder.keyDate === keyDate.date,
+            )}
+          />
+          {index === 0 && renewableDate && (
+            <Button
+              icon="refresh"
+              label={t('detail.renew.action')}
+              onPress={() => navigation.navigate('Renew', { item, keyDate: renewableDate })}
+            />
           )}
-        />
+        </Fragment>
       ))}
       {deadline !== null && deadline < window.today && (
         <Notice
           tone="neutral"
           message={t('detail.deadlinePassed', { date: formatDate(deadline, 'long') })}
-        />
-      )}
-      {renewableDate && (
-        <Button
-          icon="refresh"
-          label={t('detail.renew.action')}
-          onPress={() => navigation.navigate('Renew', { item, keyDate: renewableDate })}
         />
       )}
     </>

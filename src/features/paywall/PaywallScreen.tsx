@@ -15,6 +15,7 @@ import { StoreNotice } from '../../ui/StoreNotice';
 import { Text } from '../../ui/Text';
 import { useShowToast } from '../../ui/Toast';
 import { Illustration } from '../../ui/illustrations/Illustration';
+import { useIsLargeText } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 
 import { PriceBlock } from './PriceBlock';
@@ -26,6 +27,7 @@ const BENEFITS = [
 
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const showToast = useShowToast();
   const { premiumActive } = useSettings();
   const canCreateItem = useCanCreateItem();
@@ -49,11 +51,12 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   }
 
   const hasFailed = price.isError || storeAction.isError;
+  const outcome = storeAction.data ?? (hasFailed ? 'unavailable' : undefined);
+  // The price stays beside the Buy button, unless large text would make the footer fill the screen.
+  const priceBlock = <PriceBlock price={price.data} isLoading={price.isPending} />;
   const footer = (
     <>
-      <View style={styles.notice}>
-        <StoreNotice outcome={storeAction.data ?? (hasFailed ? 'unavailable' : undefined)} />
-      </View>
+      {!isLargeText && priceBlock}
       {price.isError ? (
         <Button label={t('common.tryAgain')} onPress={retryPrice} />
       ) : (
@@ -75,7 +78,12 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   );
 
   return (
-    <StackScreen isModal header={{ exit: 'close' }} footer={footer}>
+    <StackScreen
+      isModal
+      header={{ exit: 'close' }}
+      notice={outcome && <StoreNotice outcome={outcome} />}
+      footer={footer}
+    >
       <View style={styles.pitch}>
         <Illustration name="unlimited" height={150} />
         <Text role="heading" variant="pageTitle" isCentered>
@@ -87,6 +95,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
           })}
         </Text>
       </View>
+      {isLargeText && priceBlock}
       <Card>
         {BENEFITS.map(({ name, icon }) => (
           <ListRow
@@ -97,12 +106,10 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
           />
         ))}
       </Card>
-      <PriceBlock price={price.data} isLoading={price.isPending} />
     </StackScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  pitch: { gap: SPACING.sm },
-  notice: { paddingBottom: SPACING.xs },
+  pitch: { gap: SPACING.sm, paddingHorizontal: SPACING.sm },
 });

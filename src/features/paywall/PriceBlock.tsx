@@ -58,7 +58,7 @@ export function PriceBlock({
 }
 
 const styles = StyleSheet.create({
-  block: { marginTop: 'auto', marginBottom: -SPACING.lg, gap: 2 },
+  block: { gap: 2 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -43,9 +43,20 @@ export const SCENES = {
         stroke={colors.textTertiary}
         strokeWidth={1.5}
       />
-      <Circle cx={150} cy={130} r={22} fill="none" stroke={colors.onPrimary} strokeWidth={4} />
-      <Circle cx={150} cy={130} r={6} fill={colors.onPrimary} />
-      <Stroke path="M150 101v14M150 145v14M121 130h14M165 130h14" color="onPrimary" width={4} />
+      <Stroke path="M80 102v12M80 146v12" color="textTertiary" width={8} />
+      <Circle cx={138} cy={130} r={24} fill={colors.onPrimary} />
+      <Circle
+        cx={138}
+        cy={130}
+        r={18}
+        fill="none"
+        stroke={colors.textTertiary}
+        strokeWidth={4}
+        strokeDasharray="1.5 7.9"
+      />
+      <Circle cx={138} cy={130} r={10} fill={colors.primary} />
+      <Stroke path="M138 130l5-5" color="onPrimary" width={3} />
+      <Stroke path="M186 114v26" color="onPrimary" width={7} />
       <Medallion x={222} y={164} glyph="key" />
     </>
   ),
