@@ -1,0 +1,6 @@
+import { ITEM_JOURNEYS } from './item-journeys';
+import { LIST_JOURNEYS } from './list-journeys';
+import { SETTINGS_JOURNEYS } from './settings-journeys';
+
+/** Every screen and state, for the screenshots and the accessibility check. */
+export const JOURNEYS = { ...LIST_JOURNEYS, ...ITEM_JOURNEYS, ...SETTINGS_JOURNEYS };
