@@ -15,6 +15,7 @@ import { useColors } from './theme';
 import { MAX_BAR_FONT_SCALE, RADII, SPACING } from './tokens';
 
 const TILE_WIDTH = 92;
+const THUMBNAIL_HEIGHT = 120;
 
 function Thumbnail({ attachment, uri, isMissing }: AttachmentPreview): ReactNode {
   const { PdfView } = useServices().views;
@@ -81,13 +82,6 @@ function AttachmentTile({
           ]}
         >
           <Thumbnail {...preview} />
-          {kind === 'pdf' && (
-            <View style={[styles.pdfBadge, { backgroundColor: colors.primary }]}>
-              <Text variant="badge" color="onPrimary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-                {joinParts([t('attachments.kind.pdf'), pageCount > 0 && String(pageCount)])}
-              </Text>
-            </View>
-          )}
         </View>
         <Text
           variant="caption"
@@ -98,6 +92,13 @@ function AttachmentTile({
           {isMissing ? t('attachments.missing') : name}
         </Text>
       </Touchable>
+      {kind === 'pdf' && (
+        <View aria-hidden style={[styles.pdfBadge, { backgroundColor: colors.primary }]}>
+          <Text variant="badge" color="onPrimary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {joinParts([t('attachments.kind.pdf'), pageCount > 0 && String(pageCount)])}
+          </Text>
+        </View>
+      )}
       {onRemove && (
         <Touchable
           aria-label={t('attachments.remove', { name })}
@@ -143,7 +144,7 @@ const styles = StyleSheet.create({
   stripContent: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   tile: { width: TILE_WIDTH, gap: SPACING.xs },
   thumbnail: {
-    height: TILE_WIDTH * 1.3,
+    height: THUMBNAIL_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
@@ -154,7 +155,8 @@ const styles = StyleSheet.create({
   pdfBadge: {
     position: 'absolute',
     left: SPACING.xs + 2,
-    bottom: SPACING.xs + 2,
+    top: THUMBNAIL_HEIGHT - 24,
+    pointerEvents: 'none',
     paddingHorizontal: SPACING.xs + 2,
     paddingVertical: 1,
     borderRadius: RADII.badge - 2,
