@@ -50,10 +50,14 @@ export async function findItem(database: Database, itemId: string): Promise<Item
   return item ?? null;
 }
 
+function indexById(items: Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}
+
 /** Returns the items that `itemIds` name, in that order. */
 async function listItemsByIds(database: Database, itemIds: string[]): Promise<Item[]> {
   const items = await selectItems(database, `itemId IN ${JSON_LIST}`, [JSON.stringify(itemIds)]);
-  const itemsById = new Map(items.map((item) => [item.id, item]));
+  const itemsById = indexById(items);
   return itemIds.flatMap((itemId) => itemsById.get(itemId) ?? []);
 }
 
@@ -73,13 +77,16 @@ export async function listHomeItems(database: Database, window: AttentionWindow)
   );
 }
 
+/** Lists every item by `searchText`, which starts with the folded title. */
 export async function listSearchEntries(database: Database): Promise<SearchEntry[]> {
   const rows = await database.queryRows<{ id: string; searchText: string }>(
-    'SELECT id, searchText FROM items',
+    'SELECT id, searchText FROM items ORDER BY searchText',
   );
-  const searchTexts = new Map(rows.map(({ id, searchText }) => [id, searchText]));
-  const items = await listItems(database);
-  return items.map((item) => ({ item, searchText: searchTexts.get(item.id) ?? '' }));
+  const itemsById = indexById(await listItems(database));
+  return rows.flatMap(({ id, searchText }) => {
+    const item = itemsById.get(id);
+    return item ? { item, searchText } : [];
+  });
 }
 
 export async function listItemIds(database: Database): Promise<string[]> {

@@ -1,6 +1,7 @@
 import { listHomeItems, listSearchEntries } from '../database/items';
 import { summarizeHome, type HomeSummary } from '../domain/home-summary';
 import type { AttentionWindow } from '../domain/key-dates';
+import { sortNearlySorted } from '../domain/nearly-sorted';
 import type { SearchEntry } from '../domain/search';
 
 import type { Vault } from './vault';
@@ -17,5 +18,8 @@ export async function readLibrary(
 ): Promise<SearchEntry[]> {
   const entries = await database.read(listSearchEntries);
   const collator = new Intl.Collator(languageTag, { numeric: true });
-  return entries.sort((first, second) => collator.compare(first.item.title, second.item.title));
+  // Each comparison is a native call on Hermes, and `entries` are close to this order already.
+  return sortNearlySorted(entries, (first, second) =>
+    collator.compare(first.item.title, second.item.title),
+  );
 }
