@@ -60,8 +60,10 @@ export function searchEntries(
   query: string,
   type: ItemType | null,
 ): SearchEntry[] {
+  const words: string[] = normalizeSearchText(query).match(/\S+/g) ?? [];
   let matches = entries;
-  for (const word of normalizeSearchText(query).match(/\S+/g) ?? []) {
+  // The longest word tends to leave the fewest entries for the others to scan.
+  for (const word of words.sort((first, second) => second.length - first.length)) {
     matches = matches.filter(({ searchText }) => searchText.includes(word));
   }
   return type === null ? matches : matches.filter(({ item }) => item.type === type);

@@ -107,21 +107,22 @@ function createRowBuilder(
     }
   }
 
-  return (item) => ({
-    ...buildDetailCells(item),
-    type: translateType(item.type),
-    title: protectCellText(item.title),
-    notes: protectCellText(item.notes),
-    createdAt: toCalendarDate(new Date(item.createdAt)),
-    updatedAt: toCalendarDate(new Date(item.updatedAt)),
-  });
+  return (item) =>
+    Object.assign(buildDetailCells(item), {
+      type: translateType(item.type),
+      title: protectCellText(item.title),
+      notes: protectCellText(item.notes),
+      createdAt: toCalendarDate(new Date(item.createdAt)),
+      updatedAt: toCalendarDate(new Date(item.updatedAt)),
+    });
 }
 
 /** Where amounts have a decimal comma, spreadsheets expect a semicolon between cells. */
 export function buildCsv(items: Item[], now: Date, localization: Localization): string {
   const buildRow = createRowBuilder(localization, toCalendarDate(now));
-  const fields = COLUMNS.map((column) => translateHeader(column, localization));
-  const data = items.map(buildRow).map((cells) => COLUMNS.map((column) => cells[column]));
+  const header = COLUMNS.map((column) => translateHeader(column, localization));
+  const rows = items.map(buildRow).map((cells) => COLUMNS.map((column) => cells[column]));
   const delimiter = localization.decimalSeparator === ',' ? ';' : ',';
-  return `${BYTE_ORDER_MARK}${unparse({ fields, data }, { delimiter, newline: '\r\n' })}`;
+  // Given `fields`, Papa Parse would list the keys of every row, so the header is passed as a row.
+  return `${BYTE_ORDER_MARK}${unparse([header, ...rows], { delimiter, newline: '\r\n' })}`;
 }
