@@ -12,7 +12,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useColors } from './theme';
-import { MAX_BAR_FONT_SCALE, RADII, SPACING } from './tokens';
+import { LIGHT_COLORS, MAX_BAR_FONT_SCALE, RADII, SPACING } from './tokens';
 
 const TILE_WIDTH = 92;
 const THUMBNAIL_HEIGHT = 120;
@@ -93,8 +93,12 @@ function AttachmentTile({
         </Text>
       </Touchable>
       {kind === 'pdf' && (
-        <View aria-hidden style={[styles.pdfBadge, { backgroundColor: colors.primary }]}>
-          <Text variant="badge" color="onPrimary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <View aria-hidden style={styles.pdfBadge}>
+          <Text
+            variant="badge"
+            style={styles.pdfBadgeText}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {joinParts([t('attachments.kind.pdf'), pageCount > 0 && String(pageCount)])}
           </Text>
         </View>
@@ -152,7 +156,10 @@ const styles = StyleSheet.create({
     borderRadius: RADII.tile,
   },
   picture: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  pdfBadgeText: { color: LIGHT_COLORS.onPrimary },
+  // The badge lies on a page, which is white in both themes.
   pdfBadge: {
+    backgroundColor: LIGHT_COLORS.primary,
     position: 'absolute',
     left: SPACING.xs + 2,
     top: THUMBNAIL_HEIGHT - 24,

@@ -13,15 +13,17 @@ export interface HeaderProps {
   exit: 'back' | 'close' | 'cancel';
   title?: string;
   subtitle?: string;
+  /** Repeats a heading that has scrolled away, on one line beside the exit button. */
+  collapsedTitle?: string;
   actions?: ReactNode;
 }
 
-export function Header({ exit, title, subtitle, actions }: HeaderProps): ReactNode {
+export function Header({ exit, title, subtitle, collapsedTitle, actions }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <View style={[layoutStyles.column, styles.header]}>
-      <View style={styles.side}>
+      <View style={title ? styles.side : undefined}>
         <IconButton
           icon={exit === 'back' ? 'chevron-back' : 'close'}
           label={t(`common.${exit}`)}
@@ -38,6 +40,11 @@ export function Header({ exit, title, subtitle, actions }: HeaderProps): ReactNo
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {title}
+          </Text>
+        ) : null}
+        {collapsedTitle ? (
+          <Text aria-hidden variant="header" numberOfLines={1} maxFontSizeMultiplier={1}>
+            {collapsedTitle}
           </Text>
         ) : null}
         {subtitle ? (

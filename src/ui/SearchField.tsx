@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextInput } from './TextInput';
-import { useColors } from './theme';
+import { useColors, useIsLargeText } from './theme';
 import { RADII, SPACING } from './tokens';
 
 interface SearchFieldProps {
@@ -23,13 +23,14 @@ export function SearchField({
 }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const { surface } = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.field, { backgroundColor: surface }]}>
       <Icon name="search" color="textTertiary" />
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={placeholder}
+        placeholder={isLargeText ? label : placeholder}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"

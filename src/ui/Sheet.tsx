@@ -44,7 +44,10 @@ function SheetPanel({ control: { close }, ...contentProps }: SheetProps): ReactN
           onPress={close}
           style={{ flex: 1, minHeight: top + SPACING.lg }}
         />
-        <Animated.View onAccessibilityEscape={close} style={[styles.panel, offsetStyle]}>
+        <Animated.View
+          onAccessibilityEscape={close}
+          style={[styles.panel, { borderColor: colors.separator }, offsetStyle]}
+        >
           <SheetContent {...contentProps} />
           <GestureDetector gesture={dragGesture}>
             <View style={styles.dragArea}>
@@ -90,6 +93,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignSelf: 'center',
     overflow: 'hidden',
+    borderTopWidth: 1,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },

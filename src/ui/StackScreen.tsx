@@ -65,7 +65,7 @@ export function StackScreen({
 
   return (
     <ScreenFrame isModal={isModal}>
-      <Header title={isCollapsed ? collapsedTitle : undefined} {...header} />
+      <Header {...header} collapsedTitle={isCollapsed ? collapsedTitle : undefined} />
       {notice ? <View style={[layoutStyles.column, styles.notice]}>{notice}</View> : null}
       <View style={[styles.hairline, isScrolled && { backgroundColor: border }]} />
       <KeyboardAwareScrollView

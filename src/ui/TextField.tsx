@@ -39,7 +39,7 @@ export function TextField({
           <TextInput
             aria-label={label}
             accessibilityHint={error}
-            style={inputProps.multiline && styles.multiline}
+            style={[styles.input, inputProps.multiline && styles.multiline]}
             onFocus={(event) => {
               setIsFocused(true);
               onFocus?.(event);
@@ -64,5 +64,6 @@ const styles = StyleSheet.create({
   inputArea: { flex: 1, paddingTop: SPACING.md - 2 },
   // The input reaches up under the label, so that its touch target is full size.
   label: { marginBottom: -SPACING.sm },
-  multiline: { minHeight: 96, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+  input: { paddingVertical: SPACING.md - 2 },
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
 });

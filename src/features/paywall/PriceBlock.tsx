@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: SPACING.md,
   },
-  loading: { minHeight: 30 },
+  loading: { minHeight: 30, flexWrap: 'nowrap' },
   link: { justifyContent: 'center' },
   linkText: { textDecorationLine: 'underline' },
 });

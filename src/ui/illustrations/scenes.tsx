@@ -64,7 +64,7 @@ export const SCENES = {
     <>
       <Circle cx={150} cy={100} r={88} fill={colors.productTint} />
       <Paper x={182} y={94} angle={9} scale={1.05}>
-        <Stroke path="M-16-42h48M-16-26h48M-16-10h32" color="surfaceMuted" width={6} />
+        <Stroke path="M-16-42h48M-16-26h48M-16-10h32" color="paperLine" width={6} />
         <Glyph x={10} y={20} name="signature" size={34} color="contract" />
       </Paper>
       <Rect
@@ -99,7 +99,7 @@ export const SCENES = {
       <Paper x={122} y={72} angle={-8} scale={0.8} type="product" />
       <Paper x={180} y={70} angle={7} scale={0.8} type="contract" />
       <Path d="M74 110h152v58a14 14 0 0 1-14 14H88a14 14 0 0 1-14-14Z" fill={colors.surfaceMuted} />
-      <Rect x={64} y={96} width={172} height={24} rx={9} fill={colors.border} />
+      <Rect x={64} y={96} width={172} height={24} rx={9} fill={colors.paperLine} />
       <Stroke path="M132 144h36" color="textTertiary" width={8} />
       <Medallion x={224} y={164} glyph="plus" />
     </>
@@ -122,7 +122,7 @@ export const SCENES = {
   error: () => (
     <>
       <Paper x={146} y={98} angle={-5} scale={1.1}>
-        <Stroke path="M-32-42h56M-32-26h38M-32 30h44M-32 46h28" color="surfaceMuted" width={6} />
+        <Stroke path="M-32-42h56M-32-26h38M-32 30h44M-32 46h28" color="paperLine" width={6} />
         <Stroke path="M-50 6l16-10 16 12L0-6l16 12 17-12 17 8" color="danger" width={2.5} />
       </Paper>
       <Medallion x={204} y={156} glyph="alert" />
@@ -141,7 +141,7 @@ export const SCENES = {
         strokeWidth={2}
         strokeDasharray="7 8"
       />
-      <Stroke path="M116 62h62M116 80h42M116 98h52" color="surfaceMuted" width={6} />
+      <Stroke path="M116 62h62M116 80h42M116 98h52" color="paperLine" width={6} />
       <Medallion x={200} y={156} glyph="question" />
     </>
   ),
@@ -154,7 +154,7 @@ export const SCENES = {
           color="textTertiary"
           width={8}
         />
-        <Stroke path="M-32-6h60M-32 10h40M-32 26h50" color="surfaceMuted" width={6} />
+        <Stroke path="M-32-6h60M-32 10h40M-32 26h50" color="paperLine" width={6} />
       </Paper>
       <Medallion x={212} y={158} glyph="lock" />
     </>
@@ -173,7 +173,11 @@ export const SCENES = {
     <>
       <Paper x={146} y={98} angle={-4} scale={1.1}>
         <Rect x={-36} y={-50} width={72} height={22} rx={6} fill={colors.successTint} />
-        <Stroke path="M-36-8h72M-36 12h72M-36 32h72M-12-28v78M12-28v78" color="border" width={2} />
+        <Stroke
+          path="M-36-8h72M-36 12h72M-36 32h72M-12-28v78M12-28v78"
+          color="paperLine"
+          width={2}
+        />
       </Paper>
       <Medallion x={204} y={156} glyph="download" />
     </>

@@ -80,15 +80,15 @@ export function Paper({ x, y, angle = 0, scale = 1, type, children }: PaperProps
         width={100}
         height={132}
         rx={13}
-        fill={colors.surface}
-        stroke={colors.border}
+        fill={colors.paper}
+        stroke={colors.paperLine}
         strokeWidth={1.5}
       />
       {type && (
         <>
           <Rect x={-37} y={-53} width={34} height={34} rx={10} fill={colors[`${type}Tint`]} />
           <Glyph x={-20} y={-36} name={TYPE_GLYPHS[type]} size={21} color={type} />
-          <Stroke path="M-34 0h60M-34 16h40M-34 32h50" color="surfaceMuted" width={6} />
+          <Stroke path="M-34 0h60M-34 16h40M-34 32h50" color="paperLine" width={6} />
         </>
       )}
       {children}
