@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { classifyFailure } from '../../operations/backup/failure';
+import type { BackupPicking } from '../../queries/backup';
+import { PageTitle } from '../../ui/PageTitle';
+import { StackScreen } from '../../ui/StackScreen';
+import { StateCard } from '../../ui/StateCard';
+
+import { ReadFailure } from './ReadFailure';
+
+/** The name of the screen's title in the settings catalog. */
+export type ReadPurpose = 'restore' | 'checkBackup';
+
+const ILLUSTRATIONS = { restore: 'archive', checkBackup: 'magnifier' } as const;
+
+interface FileStepProps {
+  purpose: ReadPurpose;
+  picking: BackupPicking;
+}
+
+export function FileStep({ purpose, picking }: FileStepProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <StackScreen header={{ exit: 'back' }}>
+      <PageTitle title={t(`settings.${purpose}`)} />
+      <ReadFailure failure={classifyFailure(picking.error)} />
+      <StateCard
+        illustration={ILLUSTRATIONS[purpose]}
+        title={t(`backup.intro.${purpose}.title`)}
+        message={t(`backup.intro.${purpose}.message`)}
+        action={{
+          label: t('backup.chooseFile'),
+          isBusy: picking.isRunning,
+          onPress: () => void picking.start(),
+        }}
+      />
+    </StackScreen>
+  );
+}
