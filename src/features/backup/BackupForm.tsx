@@ -12,6 +12,7 @@ import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { PageTitle } from '../../ui/PageTitle';
 import { PasswordField } from '../../ui/PasswordField';
+import { ScrollTarget } from '../../ui/ScrollTarget';
 import { Section } from '../../ui/Section';
 import { StackScreen } from '../../ui/StackScreen';
 
@@ -69,11 +70,13 @@ export function BackupForm({ contents, creation, onSubmit }: BackupFormProps): R
     >
       <PageTitle title={t('settings.backup')} />
       {creation.isRunning ? (
-        <EncryptionCard progress={creation.progress} />
+        <ScrollTarget>
+          <EncryptionCard progress={creation.progress} />
+        </ScrollTarget>
       ) : (
         <ContentsCard contents={contents} />
       )}
-      <Section title={t('backup.choosePassword')}>
+      <Section title={t('backup.choosePassword', { minLength: MIN_PASSWORD_LENGTH })}>
         <Card>
           <Controller
             control={control}
@@ -83,7 +86,6 @@ export function BackupForm({ contents, creation, onSubmit }: BackupFormProps): R
                 {...sharedProps}
                 ref={field.ref}
                 label={t('backup.password')}
-                placeholder={t('backup.passwordHint', { minLength: MIN_PASSWORD_LENGTH })}
                 value={field.value}
                 error={
                   fieldState.error &&

@@ -7,7 +7,7 @@ import { PageTitle } from '../../ui/PageTitle';
 import { StackScreen } from '../../ui/StackScreen';
 import { StateCard } from '../../ui/StateCard';
 
-import { ReadFailure } from './ReadFailure';
+import { renderFailureNotice } from './failure-notice';
 
 /** The name of the screen's title in the settings catalog. */
 export type ReadPurpose = 'restore' | 'checkBackup';
@@ -21,10 +21,10 @@ interface FileStepProps {
 
 export function FileStep({ purpose, picking }: FileStepProps): ReactNode {
   const { t } = useTranslation();
+  const failure = classifyFailure(picking.error);
   return (
-    <StackScreen header={{ exit: 'back' }}>
+    <StackScreen header={{ exit: 'back' }} notice={renderFailureNotice(t, failure)}>
       <PageTitle title={t(`settings.${purpose}`)} />
-      <ReadFailure failure={classifyFailure(picking.error)} />
       <StateCard
         illustration={ILLUSTRATIONS[purpose]}
         title={t(`backup.intro.${purpose}.title`)}

@@ -9,12 +9,13 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { PageTitle } from '../../ui/PageTitle';
 import { PasswordField } from '../../ui/PasswordField';
+import { ScrollTarget } from '../../ui/ScrollTarget';
 import { Section } from '../../ui/Section';
 import { StackScreen } from '../../ui/StackScreen';
 import { StatusCard } from '../../ui/StatusCard';
 
 import type { ReadPurpose } from './FileStep';
-import { ReadFailure } from './ReadFailure';
+import { renderFailureNotice } from './failure-notice';
 
 interface PasswordStepProps {
   purpose: ReadPurpose;
@@ -35,12 +36,14 @@ function FileStatus({ file, reading }: Pick<PasswordStepProps, 'file' | 'reading
   }
   const finishedBytes = reading.progress?.finishedBytes ?? 0;
   return (
-    <StatusCard
-      icon="lock-open"
-      title={t('backup.reading')}
-      subtitle={t('backup.sizeProgress', { finished: formatSize(finishedBytes), total })}
-      progress={finishedBytes / file.sizeBytes}
-    />
+    <ScrollTarget>
+      <StatusCard
+        icon="lock-open"
+        title={t('backup.reading')}
+        subtitle={t('backup.sizeProgress', { finished: formatSize(finishedBytes), total })}
+        progress={finishedBytes / file.sizeBytes}
+      />
+    </ScrollTarget>
   );
 }
 
@@ -77,6 +80,7 @@ export function PasswordStep({
   return (
     <StackScreen
       header={{ exit: 'back' }}
+      notice={renderFailureNotice(t, failure)}
       footer={
         reading.isRunning ? (
           <Button variant="secondary" label={t('common.cancel')} onPress={reading.reset} />
@@ -86,7 +90,6 @@ export function PasswordStep({
       }
     >
       <PageTitle title={t(`settings.${purpose}`)} />
-      <ReadFailure failure={failure} />
       <FileStatus file={file} reading={reading} />
       <Section title={t('backup.enterPassword')}>
         <Card>

@@ -1,12 +1,11 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { BackupFailure } from '../../operations/backup/failure';
 import { Notice } from '../../ui/Notice';
 
-/** A wrong password shows beside its field instead. */
-export function ReadFailure({ failure }: { failure: BackupFailure | null }): ReactNode {
-  const { t } = useTranslation();
+/** Returns null for a wrong password, which shows beside its field. */
+export function renderFailureNotice(t: TFunction, failure: BackupFailure | null): ReactNode {
   if (failure === null || failure === 'unauthenticated') return null;
   return (
     <Notice
