@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
@@ -63,6 +64,10 @@ function SheetPanel({ control: { close }, ...contentProps }: SheetProps): ReactN
 /** A bottom sheet that belongs to one screen, such as a confirmation or a list of options. */
 export function Sheet(props: SheetProps): ReactNode {
   const { isOpen, close, handleClosed } = props.control;
+
+  // A tapped notification can open another screen, which the sheet would cover.
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('blur', close), [navigation, close]);
 
   // Android never calls `onDismiss`, and needs no wait.
   const notifyClosed = useEffectEvent(handleClosed);

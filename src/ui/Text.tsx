@@ -6,7 +6,7 @@ import { TYPOGRAPHY, type ColorName, type TextVariant } from './tokens';
 
 /** Text that is already large grows less, so that a long word still fits on one line. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
-  pageTitle: 1.1,
+  pageTitle: 1,
   hero: 1.4,
   section: 1.6,
 };

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -27,6 +28,7 @@ const BENEFITS = [
 
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactNode {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const isLargeText = useIsLargeText();
   const showToast = useShowToast();
   const { premiumActive } = useSettings();
@@ -42,8 +44,8 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
     else navigation.goBack();
   });
   useEffect(() => {
-    if (premiumActive) leaveAsSubscriber();
-  }, [premiumActive]);
+    if (premiumActive && isFocused) leaveAsSubscriber();
+  }, [premiumActive, isFocused]);
 
   function retryPrice(): void {
     storeAction.reset();

@@ -66,6 +66,8 @@ export function PlanCard(): ReactNode {
   const { t } = useLocalization();
   const { premiumActive, premiumExpiresAt } = useSettings();
   const storeAction = useStoreAction();
+  const outcome = storeAction.isError ? 'unavailable' : storeAction.data;
+  const isOutdated = outcome === (premiumActive ? 'nothingToRestore' : 'active');
 
   return (
     <>
@@ -85,7 +87,7 @@ export function PlanCard(): ReactNode {
           onPress={() => storeAction.mutate('restore')}
         />
       </Card>
-      <StoreNotice outcome={storeAction.isError ? 'unavailable' : storeAction.data} />
+      {!isOutdated && <StoreNotice outcome={outcome} />}
     </>
   );
 }
