@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Attachment } from '../../domain/attachment';
 import { useAttachmentPreviews } from '../../queries/attachments';
+import type { EditorData } from '../../queries/drafts';
 import { useServices } from '../../services/services-context';
 import { AttachmentStrip } from '../../ui/AttachmentStrip';
 import { Notice } from '../../ui/Notice';
@@ -65,11 +65,14 @@ function PickerStatus({
 }
 
 interface AttachmentsSectionProps {
-  attachments: Attachment[];
+  data: EditorData;
   picker: AttachmentPicker;
 }
 
-export function AttachmentsSection({ attachments, picker }: AttachmentsSectionProps): ReactNode {
+export const AttachmentsSection = memo(function AttachmentsSection({
+  data,
+  picker,
+}: AttachmentsSectionProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { surface } = useColors();
@@ -78,6 +81,7 @@ export function AttachmentsSection({ attachments, picker }: AttachmentsSectionPr
     control,
     name: 'removedAttachmentIds',
   }).field;
+  const attachments = [...data.storedAttachments, ...data.draftAttachments];
   const previews = useAttachmentPreviews(attachments.filter(({ id }) => !removedIds.includes(id)));
 
   return (
@@ -106,7 +110,7 @@ export function AttachmentsSection({ attachments, picker }: AttachmentsSectionPr
       )}
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sources: { flexDirection: 'row', gap: SPACING.sm },

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Item } from '../../domain/item';
-import { useDiscardDraft, useSaveDraft } from '../../queries/drafts';
+import { useDiscardDraft } from '../../queries/drafts';
 import { useSaveItem } from '../../queries/items';
 import type { RootScreenProps } from '../../routes';
 import { useServices } from '../../services/services-context';
@@ -22,6 +22,7 @@ import { NotesCard, TitleCard } from './SharedFields';
 import { EditorFormContext } from './editor-context';
 import { useAttachmentPicker } from './use-attachment-picker';
 import { useItemForm, type EditorTarget } from './use-item-form';
+import { useStoredDraft } from './use-stored-draft';
 
 const FIELDS_BY_TYPE = {
   product: { Dates: ProductDates, Details: ProductDetails },
@@ -36,7 +37,6 @@ export function ItemForm(target: EditorTarget): ReactNode {
   const { device } = useServices();
   const showToast = useShowToast();
   const saving = useSaveItem();
-  const draftSaving = useSaveDraft();
   const discarding = useDiscardDraft();
 
   const [{ isNew, isResumed }] = useState({ isNew: !data.item, isResumed: data.draft !== null });
@@ -45,30 +45,18 @@ export function ItemForm(target: EditorTarget): ReactNode {
     () => ({ control, getValues, setFocus, setValue }),
     [control, getValues, setFocus, setValue],
   );
-  const getDraft = () => ({ itemId, type, formValues: getValues() });
+  const getDraft = useCallback(
+    () => ({ itemId, type, formValues: getValues() }),
+    [itemId, type, getValues],
+  );
   const picker = useAttachmentPicker(getDraft);
 
-  const hasChanges = formState.isDirty || isResumed || data.draftAttachments.length > 0;
-  const guard = useLeaveGuard(hasChanges || picker.isBusy);
+  const hasUnsavedWork =
+    formState.isDirty || isResumed || data.draftAttachments.length > 0 || picker.isBusy;
+  const guard = useLeaveGuard(hasUnsavedWork);
   /** Set from Save or Discard on, so that a double tap or a late draft changes nothing. */
   const isClosingRef = useRef(false);
-
-  const storeDraft = useEffectEvent(() => {
-    if (hasChanges && !isClosingRef.current) draftSaving.mutate(getDraft());
-  });
-  useEffect(
-    () => device.subscribeToActivity((activity) => activity !== 'active' && storeDraft()),
-    [device],
-  );
-
-  // A cancelled picker leaves a draft without changes.
-  const deleteUnchangedDraft = useEffectEvent(() => {
-    if (!hasChanges && !picker.isBusy) discarding.mutate(itemId);
-  });
-  useEffect(
-    () => navigation.addListener('beforeRemove', () => deleteUnchangedDraft()),
-    [navigation],
-  );
+  useStoredDraft({ getDraft, hasUnsavedWork, isClosing: () => isClosingRef.current });
 
   function saveItem(item: Item): void {
     if (isClosingRef.current) return;
@@ -95,6 +83,8 @@ export function ItemForm(target: EditorTarget): ReactNode {
     discarding.mutate(itemId, { onSettled: guard.confirmLeave });
   }
 
+  // A save that has started cannot be discarded, so the question waits for it to fail.
+  const canDiscard = saving.isIdle || saving.isError;
   const { Dates, Details } = FIELDS_BY_TYPE[type];
   const saveButton = (
     <Button
@@ -119,21 +109,20 @@ export function ItemForm(target: EditorTarget): ReactNode {
       >
         <TitleCard type={type} shouldFocus={isNew && !isResumed} />
         <Dates />
-        <AttachmentsSection
-          attachments={[...data.storedAttachments, ...data.draftAttachments]}
-          picker={picker}
-        />
+        <AttachmentsSection data={data} picker={picker} />
         <Details />
         <NotesCard />
       </StackScreen>
-      <ConfirmSheet
-        control={guard.confirmSheet}
-        title={t('editor.discard.title')}
-        message={t('editor.discard.message')}
-        confirmLabel={t('common.discard')}
-        cancelLabel={t('editor.discard.keep')}
-        onConfirm={discardChanges}
-      />
+      {canDiscard && (
+        <ConfirmSheet
+          control={guard.confirmSheet}
+          title={t('editor.discard.title')}
+          message={t('editor.discard.message')}
+          confirmLabel={t('common.discard')}
+          cancelLabel={t('editor.discard.keep')}
+          onConfirm={discardChanges}
+        />
+      )}
     </EditorFormContext>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { Draft } from '../../domain/draft';
@@ -20,30 +20,35 @@ export interface AttachmentPicker {
   open(source: AttachmentSource | 'scan'): void;
 }
 
+/** The result keeps its identity while the form changes, so that typing does not render the strip. */
 export function useAttachmentPicker(getDraft: () => Omit<Draft, 'updatedAt'>): AttachmentPicker {
   const navigation = useNavigation();
   const picking = usePickAttachments();
   const draftSaving = useSaveDraft();
-  const [progress, setProgress] = useState<ImportProgress>();
+  const [lastProgress, setLastProgress] = useState<ImportProgress>();
+  const { mutate: pickFiles, reset: resetPicking, isPending: isBusy, data: result } = picking;
+  const { mutate: saveDraft, reset: resetDraftSaving } = draftSaving;
 
-  function open(source: AttachmentSource | 'scan'): void {
-    const draft = getDraft();
-    Keyboard.dismiss();
-    picking.reset();
-    draftSaving.reset();
-    setProgress(undefined);
-    if (source !== 'scan') return picking.mutate({ source, draft, onProgress: setProgress });
-    draftSaving.mutate(draft, {
-      onSuccess: () => navigation.navigate('Scanner', { itemId: draft.itemId }),
-    });
-  }
+  const open = useCallback<AttachmentPicker['open']>(
+    (source) => {
+      const draft = getDraft();
+      Keyboard.dismiss();
+      resetPicking();
+      resetDraftSaving();
+      setLastProgress(undefined);
+      if (source !== 'scan') return pickFiles({ source, draft, onProgress: setLastProgress });
+      saveDraft(draft, {
+        onSuccess: () => navigation.navigate('Scanner', { itemId: draft.itemId }),
+      });
+    },
+    [getDraft, navigation, pickFiles, resetDraftSaving, resetPicking, saveDraft],
+  );
 
-  const isImporting = picking.isPending && progress && progress.finishedCount < progress.fileCount;
-  return {
-    isBusy: picking.isPending,
-    hasFailed: picking.isError || draftSaving.isError,
-    progress: isImporting ? progress : undefined,
-    result: picking.data,
-    open,
-  };
+  const hasFailed = picking.isError || draftSaving.isError;
+  const isImporting = isBusy && lastProgress && lastProgress.finishedCount < lastProgress.fileCount;
+  const progress = isImporting ? lastProgress : undefined;
+  return useMemo(
+    () => ({ isBusy, hasFailed, progress, result, open }),
+    [isBusy, hasFailed, progress, result, open],
+  );
 }
