@@ -1,10 +1,14 @@
-import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
+import { StackActions, type NavigationContainerRef, type Route } from '@react-navigation/native';
 
 import { useNotificationTaps } from '../queries/reminders';
 import type { RootParamList } from '../routes';
 
 /** Screens that can hold unsaved work, which a tap must not close. */
 const WORK_ROUTES: string[] = ['ItemEditor', 'Backup', 'Restore'] satisfies (keyof RootParamList)[];
+
+function isEditorOfItem({ name, params }: Route<string>, itemId: string | null): boolean {
+  return name === 'ItemEditor' && (params as RootParamList['ItemEditor']).itemId === itemId;
+}
 
 /** Opens the item of a tapped notification, or Home when the item is gone. */
 export function NotificationRouter({
@@ -13,9 +17,11 @@ export function NotificationRouter({
   navigation: NavigationContainerRef<RootParamList>;
 }): null {
   useNotificationTaps((itemId) => {
-    const hasOpenWork = navigation
-      .getRootState()
-      ?.routes.some(({ name }) => WORK_ROUTES.includes(name));
+    const routes = navigation.getRootState()?.routes ?? [];
+    // Its detail could delete the item, or open a second editor on the same draft.
+    if (routes.some((route) => isEditorOfItem(route, itemId))) return;
+
+    const hasOpenWork = routes.some(({ name }) => WORK_ROUTES.includes(name));
     if (!hasOpenWork) navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
     if (itemId !== null) navigation.dispatch(StackActions.push('ItemDetail', { itemId }));
   });
