@@ -10,12 +10,16 @@ import { AboutScreen } from '../features/about/AboutScreen';
 import { LegalScreen } from '../features/about/LegalScreen';
 import { LicensesScreen } from '../features/about/LicensesScreen';
 import { AttachmentViewerScreen } from '../features/attachment-viewer/AttachmentViewerScreen';
+import { BackupScreen } from '../features/backup/BackupScreen';
 import { ExportScreen } from '../features/export/ExportScreen';
 import { ItemDetailScreen } from '../features/item-detail/ItemDetailScreen';
 import { ItemEditorScreen } from '../features/item-editor/ItemEditorScreen';
 import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
 import { PaywallScreen } from '../features/paywall/PaywallScreen';
 import { RenewScreen } from '../features/renew/RenewScreen';
+import { CheckBackupScreen } from '../features/restore/CheckBackupScreen';
+import { RestoreScreen } from '../features/restore/RestoreScreen';
+import { ScannerScreen } from '../features/scanner/ScannerScreen';
 import { TypePickerScreen } from '../features/type-picker/TypePickerScreen';
 import { useSettings } from '../queries/settings';
 import type { RootParamList } from '../routes';
@@ -70,6 +74,9 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         )}
         <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
+        <Stack.Screen name="CheckBackup" component={CheckBackupScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />
@@ -80,6 +87,7 @@ export function RootNavigator(): ReactNode {
         </Stack.Group>
         <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
           <Stack.Screen name="AttachmentViewer" component={AttachmentViewerScreen} />
+          <Stack.Screen name="Scanner" component={ScannerScreen} />
         </Stack.Group>
         <Stack.Group screenOptions={sheetOptions}>
           <Stack.Screen name="TypePicker" component={TypePickerScreen} />
