@@ -4,7 +4,7 @@ import type { ByteCodec } from '../../services/byte-codec';
 const LONGEST_ESCAPE_LENGTH = '\\u002B'.length;
 
 /** Decodes the next piece of a JSON string's content. `isLast` ends the string. */
-export type Base64Decoder = (piece: string, isLast: boolean) => Uint8Array;
+type Base64Decoder = (piece: string, isLast: boolean) => Uint8Array[];
 
 /** Returns the length of the longest prefix of `text` that cannot end inside an escape. */
 function findEscapeBoundary(text: string): number {
@@ -33,16 +33,25 @@ export function createBase64Decoder(codec: ByteCodec): Base64Decoder {
   let escapedTail = '';
   let base64Tail = '';
 
-  return (piece, isLast) => {
-    try {
-      const text = escapedTail + piece;
-      const textLength = isLast ? text.length : findEscapeBoundary(text);
-      escapedTail = text.slice(textLength);
+  function decodePiece(piece: string, isLast: boolean): Uint8Array {
+    const text = escapedTail + piece;
+    const textLength = isLast ? text.length : findEscapeBoundary(text);
+    escapedTail = text.slice(textLength);
 
-      const base64 = base64Tail + unescapeJson(text.slice(0, textLength));
-      const base64Length = isLast ? base64.length : base64.length - (base64.length % 4);
-      base64Tail = base64.slice(base64Length);
-      return decodeStrictly(codec, base64.slice(0, base64Length));
+    const base64 = base64Tail + unescapeJson(text.slice(0, textLength));
+    const base64Length = isLast ? base64.length : base64.length - (base64.length % 4);
+    base64Tail = base64.slice(base64Length);
+    return decodeStrictly(codec, base64.slice(0, base64Length));
+  }
+
+  return (piece, isLast) => {
+    // Completing the open group on its own avoids copying the whole piece behind `base64Tail`.
+    const headLength = (4 - base64Tail.length) % 4;
+    try {
+      return [
+        decodePiece(piece.slice(0, headLength), false),
+        decodePiece(piece.slice(headLength), isLast),
+      ].filter(({ length }) => length > 0);
     } catch (error) {
       throw new BackupError('invalidContent', `dataBase64 is invalid: ${String(error)}`);
     }

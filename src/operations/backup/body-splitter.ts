@@ -12,8 +12,8 @@ const DATA_KEY_LENGTH = '"dataBase64"'.length;
 /** The next bytes of the file whose `dataBase64` value is replaced by `key`. */
 export interface FilePiece {
   key: string;
-  bytes: Uint8Array;
-  /** The size of the file up to and including `bytes`. */
+  buffers: Uint8Array[];
+  /** The size of the file up to and including `buffers`. */
   sizeBytes: number;
   isLast: boolean;
 }
@@ -23,6 +23,10 @@ export interface BodySplitter {
   split(chunk: string): FilePiece[];
   /** Returns the JSON that remains, with a key in place of each `dataBase64` value. */
   finish(): string;
+}
+
+function countBytes(buffers: Uint8Array[]): number {
+  return buffers.reduce((sum, { length }) => sum + length, 0);
 }
 
 /** Returns the index from which `text` may hold the first part of `DATA_START_PATTERN`. */
@@ -66,10 +70,10 @@ export function createBodySplitter(codec: ByteCodec): BodySplitter {
         }
         const quoteIndex = text.indexOf('"');
         const isLast = quoteIndex !== -1;
-        const bytes = decodeBase64(isLast ? text.slice(0, quoteIndex) : text, isLast);
-        openFile.sizeBytes += bytes.length;
+        const buffers = decodeBase64(isLast ? text.slice(0, quoteIndex) : text, isLast);
+        openFile.sizeBytes += countBytes(buffers);
         assertWithinLimit('sizeBytes', openFile.sizeBytes, MAX_ATTACHMENT_BYTES);
-        pieces.push({ ...openFile, bytes, isLast });
+        pieces.push({ ...openFile, buffers, isLast });
         text = isLast ? consumeJson(text.slice(quoteIndex)) : '';
       }
       return pieces;
@@ -77,7 +81,7 @@ export function createBodySplitter(codec: ByteCodec): BodySplitter {
 
     finish() {
       const parts = [...jsonParts, codec.toBytes(unsearchedText, 'latin1')];
-      const bytes = new Uint8Array(parts.reduce((sum, { length }) => sum + length, 0));
+      const bytes = new Uint8Array(countBytes(parts));
       let offset = 0;
       for (const part of parts) {
         bytes.set(part, offset);

@@ -27,11 +27,11 @@ export async function stageBackup(
   const directory = createTemporaryPath(vault, 'restore');
   const openWriters = new Map<string, FileWriter>();
 
-  async function storePiece({ key, bytes, isLast }: FilePiece): Promise<void> {
+  async function storePiece({ key, buffers, isLast }: FilePiece): Promise<void> {
     const writer =
       openWriters.get(key) ?? (await files.openWriter(files.getCacheUri(`${directory}/${key}`)));
     openWriters.set(key, writer);
-    await writer.write(bytes);
+    for (const bytes of buffers) await writer.write(bytes);
     if (!isLast) return;
     openWriters.delete(key);
     await writer.close();

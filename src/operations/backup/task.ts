@@ -1,6 +1,7 @@
 import { BackupError } from '../../domain/backup-format';
 
-export const DEFAULT_CHUNK_BYTES = 1024 * 1024;
+/** At 1 MiB, the chunks that await garbage collection raise peak memory by half. */
+export const DEFAULT_CHUNK_BYTES = 512 * 1024;
 const YIELD_INTERVAL_MS = 50;
 
 export interface ByteProgress {
