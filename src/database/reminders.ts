@@ -29,15 +29,15 @@ export function listReminders(database: Database, itemIds: string[]): Promise<Re
 }
 
 /**
- * Lists, soonest first, the scheduled reminders that a sync can affect: those due by `today`,
- * those that the scheduler holds, and the next ones up to the first that it has no room for.
+ * Lists, soonest first, the reminders that a sync can affect: those that the scheduler holds, the
+ * scheduled ones due by `today`, and the next ones up to the first that it has no room for.
  */
 export function listRemindersToSync(database: Database, today: CalendarDate): Promise<Reminder[]> {
   return database.queryRows(
     `SELECT ${COLUMNS} FROM reminders WHERE rowid IN (
        SELECT rowid FROM reminders WHERE state = 'scheduled' AND fireDate <= ?
-       UNION SELECT rowid FROM reminders WHERE notificationId IS NOT NULL
-       UNION SELECT * FROM (
+       UNION ALL SELECT rowid FROM reminders WHERE notificationId IS NOT NULL
+       UNION ALL SELECT * FROM (
          SELECT rowid FROM reminders WHERE state = 'scheduled' AND fireDate > ?
          ORDER BY fireDate, id LIMIT ?
        )
@@ -74,18 +74,27 @@ export function upsertReminders(database: Database, reminders: Reminder[]): Prom
   return upsertRows(database, REMINDERS, reminders);
 }
 
-/** Updates only rows that are still scheduled, since a save may have run since they were read. */
-export async function updateScheduledReminders(
+/** Leaves `state` alone, since a save may have changed it since `reminders` were read. */
+export async function updateNotificationColumns(
   database: Database,
   reminders: Reminder[],
 ): Promise<void> {
   if (reminders.length === 0) return;
   await database.run(
-    `UPDATE reminders SET
-       state = value ->> 'state',
-       fireAt = value ->> 'fireAt',
-       notificationId = value ->> 'notificationId'
-     FROM json_each(?) WHERE reminders.id = value ->> 'id' AND +state = 'scheduled'`,
+    `UPDATE reminders SET fireAt = value ->> 'fireAt', notificationId = value ->> 'notificationId'
+     FROM json_each(?) WHERE reminders.id = value ->> 'id'`,
     [JSON.stringify(reminders)],
+  );
+}
+
+export async function closeReminders(
+  database: Database,
+  reminders: Reminder[],
+  state: 'fired' | 'cancelled',
+): Promise<void> {
+  if (reminders.length === 0) return;
+  await database.run(
+    `UPDATE reminders SET state = ?, notificationId = NULL WHERE id IN ${JSON_LIST}`,
+    [state, JSON.stringify(reminders.map(({ id }) => id))],
   );
 }

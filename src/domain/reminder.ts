@@ -15,7 +15,7 @@ export interface Reminder extends ReminderKey {
   id: string;
   /** An ISO instant. It follows the hour and time zone once the reminder is among the soonest. */
   fireAt: string;
-  /** Set while the scheduler holds the reminder, and then equal to `id`. */
+  /** Equal to `id` while the scheduler holds the reminder, even a cancelled one. */
   notificationId: string | null;
   state: 'scheduled' | 'fired' | 'cancelled';
 }
@@ -71,24 +71,18 @@ export function planReminderChanges(
 
     const fireAt = computeFireAt(key.keyDate, key.offsetDays, reminderHour);
     if (fireAt <= now) continue;
-    const id = stored?.id ?? createId();
-    changes.push({
+    const reminder = stored ?? {
       ...key,
-      id,
+      id: createId(),
       fireAt: fireAt.toISOString(),
       notificationId: null,
-      state: 'scheduled',
-    });
+    };
+    changes.push({ ...reminder, state: 'scheduled' });
   }
 
+  // `notificationId` stays, since only a sync can tell whether the notification was delivered.
   for (const reminder of unmatchedReminders.values()) {
-    if (reminder.state !== 'scheduled') continue;
-    const wasDelivered = reminder.notificationId !== null && new Date(reminder.fireAt) <= now;
-    changes.push({
-      ...reminder,
-      notificationId: null,
-      state: wasDelivered ? 'fired' : 'cancelled',
-    });
+    if (reminder.state === 'scheduled') changes.push({ ...reminder, state: 'cancelled' });
   }
   return changes;
 }

@@ -10,13 +10,18 @@ export interface TimedReminder {
   fireAt: Date;
 }
 
+/** The overdue reminders of one item, nearest key date first. */
+type OverdueGroup = [Reminder, ...Reminder[]];
+
 export interface SyncPlan {
   /** Handed to the scheduler earlier, past their time, and no longer listed. */
   fired: Reminder[];
   /** Never delivered, and now pointless because the key date has passed. */
   expired: Reminder[];
-  /** Due but undelivered, grouped by item, with the nearest key date first in each group. */
-  overdueGroups: Reminder[][];
+  /** Cancelled by a save, and still recorded as held by the scheduler. */
+  withdrawn: Reminder[];
+  /** Due but undelivered. */
+  overdueGroups: OverdueGroup[];
   /** The soonest future reminders, which the scheduler should hold. */
   upcoming: TimedReminder[];
   /** Future reminders beyond `MAX_PENDING_REMINDERS`, soonest first. */
@@ -29,10 +34,12 @@ interface SyncContext {
   pendingIds: Set<string>;
 }
 
-function groupByItem(reminders: Reminder[]): Reminder[][] {
-  const groups = new Map<string, Reminder[]>();
+function groupByItem(reminders: Reminder[]): OverdueGroup[] {
+  const groups = new Map<string, OverdueGroup>();
   for (const reminder of reminders) {
-    groups.set(reminder.itemId, [...(groups.get(reminder.itemId) ?? []), reminder]);
+    const group = groups.get(reminder.itemId);
+    if (group) group.push(reminder);
+    else groups.set(reminder.itemId, [reminder]);
   }
   return [...groups.values()];
 }
@@ -42,21 +49,23 @@ function compareByUrgency(first: Reminder, second: Reminder): number {
   return first.offsetDays - second.offsetDays;
 }
 
-/** Classifies `scheduledReminders`, which must be ordered soonest first. */
+/** Classifies `reminders`, which must be ordered soonest first. */
 export function planSync(
-  scheduledReminders: Reminder[],
+  reminders: Reminder[],
   { now, reminderHour, pendingIds }: SyncContext,
 ): SyncPlan {
   const today = toCalendarDate(now);
   const fired: Reminder[] = [];
   const expired: Reminder[] = [];
+  const withdrawn: Reminder[] = [];
   const overdue: Reminder[] = [];
   const future: TimedReminder[] = [];
 
-  for (const reminder of scheduledReminders) {
+  for (const reminder of reminders) {
     const fireAt = computeFireAt(reminder.keyDate, reminder.offsetDays, reminderHour);
     const hasLeftScheduler = reminder.notificationId !== null && !pendingIds.has(reminder.id);
     if (hasLeftScheduler && new Date(reminder.fireAt) <= now) fired.push(reminder);
+    else if (reminder.state === 'cancelled') withdrawn.push(reminder);
     else if (fireAt > now) future.push({ reminder, fireAt });
     else if (reminder.keyDate < today) expired.push(reminder);
     else overdue.push(reminder);
@@ -65,6 +74,7 @@ export function planSync(
   return {
     fired,
     expired,
+    withdrawn,
     overdueGroups: groupByItem(overdue.sort(compareByUrgency)),
     upcoming: future.slice(0, MAX_PENDING_REMINDERS),
     deferred: future.slice(MAX_PENDING_REMINDERS),

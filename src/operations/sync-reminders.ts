@@ -1,31 +1,27 @@
 import {
+  closeReminders,
   listRemindersToSync,
   readItemTitles,
-  updateScheduledReminders,
+  updateNotificationColumns,
 } from '../database/reminders';
 import { readSettings } from '../database/settings';
 import { toCalendarDate } from '../domain/calendar-date';
 import type { Reminder } from '../domain/reminder';
 import { planSync, type SyncPlan } from '../domain/sync-plan';
-import { getLocalization, type Localization } from '../i18n/localization';
-import type { ScheduledNotification } from '../services/scheduler';
+import { getLocalization } from '../i18n/localization';
+import type { Scheduler } from '../services/scheduler';
 
-import { buildOverflowNotification, buildReminderNotification } from './notification-content';
+import {
+  applySchedulerCalls,
+  listSchedulerCalls,
+  type SchedulerCall,
+  type SyncState,
+} from './scheduler-calls';
 import type { Vault } from './vault';
 
 interface SyncOptions {
   /** Schedules listed notifications again too: Android keeps its list when it loses its alarms. */
   rescheduleAll?: boolean;
-}
-
-interface SyncState {
-  now: Date;
-  localization: Localization;
-  isPermitted: boolean;
-  pendingById: Map<string, ScheduledNotification>;
-  plan: SyncPlan;
-  /** Empty while the app lock is on. */
-  itemTitles: Map<string, string>;
 }
 
 async function readSyncState({ database, services }: Vault): Promise<SyncState> {
@@ -48,138 +44,76 @@ async function readSyncState({ database, services }: Vault): Promise<SyncState> 
   });
 }
 
-async function updateReminders({ database }: Vault, reminders: Reminder[]): Promise<void> {
-  if (reminders.length === 0) return;
-  await database.write((transaction) => updateScheduledReminders(transaction, reminders));
-}
-
-function closeReminder(reminder: Reminder, state: 'fired' | 'cancelled'): Reminder {
-  return { ...reminder, state, notificationId: null };
+function listOpenReminders({ withdrawn, overdueGroups, upcoming, deferred }: SyncPlan): Reminder[] {
+  const futureReminders = [...upcoming, ...deferred].map(({ reminder }) => reminder);
+  return [...withdrawn, ...overdueGroups.flat(), ...futureReminders];
 }
 
 /**
- * Closes finished reminders, and clears `notificationId` of those that the scheduler will not
- * hold. This comes before cancelling: an unlisted reminder that still had it would count as fired.
+ * Stores the outcome of `calls` before they are made. Stored afterwards, a failed write would
+ * leave no record of a notification that was delivered, and the next sync would repeat it.
  */
-function releaseReminders(
-  vault: Vault,
-  { plan, pendingById, isPermitted }: SyncState,
-): Promise<void> {
-  const isHeld = ({ id }: Reminder): boolean => isPermitted && pendingById.has(id);
-  const releasedReminders = [
-    ...plan.overdueGroups.flat(),
-    ...plan.upcoming.map(({ reminder }) => reminder).filter((reminder) => !isHeld(reminder)),
-    ...plan.deferred.map(({ reminder }) => reminder),
-  ].filter(({ notificationId }) => notificationId !== null);
-
-  return updateReminders(vault, [
-    ...plan.fired.map((reminder) => closeReminder(reminder, 'fired')),
-    ...plan.expired.map((reminder) => closeReminder(reminder, 'cancelled')),
-    ...releasedReminders.map((reminder) => ({ ...reminder, notificationId: null })),
-  ]);
-}
-
-function buildNotification(
+async function storeExpectedOutcome(
+  { database }: Vault,
   state: SyncState,
-  reminder: Reminder,
-  fireAt: Date,
-): ScheduledNotification {
-  const itemTitle = state.itemTitles.get(reminder.itemId);
-  return buildReminderNotification(reminder, fireAt, itemTitle, state.localization);
-}
-
-function findOverflowNotification({
-  plan,
-  localization,
-}: SyncState): ScheduledNotification | undefined {
-  const [firstDeferred] = plan.deferred;
-  return firstDeferred && buildOverflowNotification(firstDeferred.fireAt, localization);
-}
-
-async function cancelUnexpected({ services }: Vault, state: SyncState): Promise<void> {
-  const expectedIds = state.isPermitted
-    ? [
-        ...state.plan.upcoming.map(({ reminder }) => reminder.id),
-        findOverflowNotification(state)?.id,
-      ]
-    : [];
-  for (const id of state.pendingById.keys()) {
-    if (!expectedIds.includes(id)) await services.scheduler.cancel(id);
-  }
-}
-
-function schedule(
-  { services }: Vault,
-  { id, fireAt, title, body }: ScheduledNotification,
+  calls: SchedulerCall[],
 ): Promise<void> {
-  return services.scheduler.schedule(id, fireAt, title, body);
-}
-
-async function deliverOverdue(vault: Vault, state: SyncState): Promise<void> {
-  const firedReminders: Reminder[] = [];
-  try {
-    for (const group of state.plan.overdueGroups) {
-      const [mostUrgent] = group;
-      if (mostUrgent) await schedule(vault, buildNotification(state, mostUrgent, state.now));
-      firedReminders.push(...group.map((reminder) => closeReminder(reminder, 'fired')));
-    }
-  } finally {
-    await updateReminders(vault, firedReminders);
-  }
-}
-
-function isPending({ pendingById }: SyncState, expected: ScheduledNotification): boolean {
-  const pending = pendingById.get(expected.id);
-  return (
-    pending?.fireAt.getTime() === expected.fireAt.getTime() &&
-    pending.title === expected.title &&
-    pending.body === expected.body
+  const { fired, expired } = state.plan;
+  const reminders = listOpenReminders(state.plan);
+  const changedReminders = applySchedulerCalls(state, reminders, calls).filter(
+    ({ notificationId, fireAt }, index) =>
+      notificationId !== reminders[index]?.notificationId || fireAt !== reminders[index].fireAt,
   );
+  if (fired.length + expired.length + changedReminders.length === 0) return;
+
+  await database.write(async (transaction) => {
+    await closeReminders(transaction, fired, 'fired');
+    await closeReminders(transaction, expired, 'cancelled');
+    await updateNotificationColumns(transaction, changedReminders);
+  });
 }
 
-async function scheduleUpcoming(
-  vault: Vault,
-  state: SyncState,
-  options: SyncOptions,
-): Promise<void> {
-  const ensureScheduled = async (notification: ScheduledNotification): Promise<void> => {
-    if (options.rescheduleAll || !isPending(state, notification)) {
-      await schedule(vault, notification);
-    }
-  };
+function callScheduler(scheduler: Scheduler, call: SchedulerCall): Promise<void> {
+  if (call.method === 'cancel') return scheduler.cancel(call.id);
+  const { id, fireAt, title, body } = call.notification;
+  return scheduler.schedule(id, fireAt, title, body);
+}
 
-  const changedReminders: Reminder[] = [];
-  try {
-    for (const { reminder, fireAt } of state.plan.upcoming) {
-      await ensureScheduled(buildNotification(state, reminder, fireAt));
-      const isRecorded =
-        state.pendingById.has(reminder.id) &&
-        reminder.notificationId !== null &&
-        reminder.fireAt === fireAt.toISOString();
-      if (isRecorded) continue;
-      changedReminders.push({
-        ...reminder,
-        notificationId: reminder.id,
-        fireAt: fireAt.toISOString(),
-      });
+/** When a call fails, the rows are corrected to the outcome of the calls before it. */
+async function makeCalls(
+  { database, services }: Vault,
+  state: SyncState,
+  calls: SchedulerCall[],
+): Promise<void> {
+  for (const [index, call] of calls.entries()) {
+    try {
+      await callScheduler(services.scheduler, call);
+    } catch (error) {
+      const openReminders = listOpenReminders(state.plan);
+      const reminders = applySchedulerCalls(state, openReminders, calls.slice(0, index));
+      await database.write((transaction) => updateNotificationColumns(transaction, reminders));
+      throw error;
     }
-    const overflowNotification = findOverflowNotification(state);
-    if (overflowNotification) await ensureScheduled(overflowNotification);
-  } finally {
-    await updateReminders(vault, changedReminders);
   }
 }
 
-async function runSync(vault: Vault, options: SyncOptions): Promise<void> {
+async function runSync(vault: Vault, { rescheduleAll = false }: SyncOptions): Promise<void> {
   const state = await readSyncState(vault);
-  await releaseReminders(vault, state);
-  await cancelUnexpected(vault, state);
-  if (!state.isPermitted) return;
-  await vault.services.notifications.configureChannel(
-    state.localization.t('reminders.channelName'),
-  );
-  await deliverOverdue(vault, state);
-  await scheduleUpcoming(vault, state, options);
+  const { isPermitted, localization, plan } = state;
+  if (isPermitted) {
+    await vault.services.notifications.configureChannel(localization.t('reminders.channelName'));
+  }
+
+  // The failed sync may have been the one at launch, which repairs lost alarms.
+  const calls = listSchedulerCalls(state, rescheduleAll || vault.hasLastSyncFailed);
+  await storeExpectedOutcome(vault, state, calls);
+  await makeCalls(vault, state, calls);
+
+  if (isPermitted && plan.overdueGroups.length > 0) {
+    await vault.database.write((transaction) =>
+      closeReminders(transaction, plan.overdueGroups.flat(), 'fired'),
+    );
+  }
 }
 
 /**
