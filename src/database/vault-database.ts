@@ -23,8 +23,9 @@ async function runTransaction<Result>(
   database: Database,
   task: DatabaseTask<Result>,
 ): Promise<Result> {
-  await database.execute('BEGIN IMMEDIATE');
   try {
+    // Inside `try`, so that a transaction left open by a failed ROLLBACK does not block every write.
+    await database.execute('BEGIN IMMEDIATE');
     const result = await task(database);
     await database.execute('COMMIT');
     return result;
@@ -56,7 +57,7 @@ export async function prepareDatabase(database: Database): Promise<VaultDatabase
     await database.execute('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
     await migrate(database);
   } catch (error) {
-    await database.close();
+    await database.close().catch(() => undefined);
     throw error;
   }
 

@@ -4,6 +4,8 @@ export type DecimalSeparator = '.' | ',';
 
 /** Digits, or groups of three with one kind of separator between them. */
 const INTEGER_PATTERN = /^(\d*|[1-9]\d{0,2}([.,])\d{3}(\2\d{3})*)$/;
+/** Only before three digits, so that `4 65` is refused instead of being read as 465. */
+const SPACE_GROUPING_PATTERN = /[\s'’](?=\d{3}(\D|$))/g;
 
 /** Returns the index of the decimal separator in `text`, or -1 when it has none. */
 function findDecimalIndex(text: string, localeSeparator: DecimalSeparator): number {
@@ -23,7 +25,7 @@ export function parseAmount(
   currency: string,
   localeSeparator: DecimalSeparator,
 ): string | null {
-  const text = input.replace(/[\s'’]/g, '');
+  const text = input.trim().replace(SPACE_GROUPING_PATTERN, '');
   if (!/^[\d.,]*\d[\d.,]*$/.test(text)) return null;
 
   const decimalIndex = findDecimalIndex(text, localeSeparator);

@@ -31,18 +31,24 @@ export function fetchPrice({ services }: Vault): Promise<string> {
 /** Rejects, leaving the cached entitlement as it is, when the store cannot be reached. */
 export async function refreshEntitlement(vault: Vault): Promise<void> {
   const settingsBefore = await vault.database.read(readSettings);
-  const entitlement = await vault.services.billing.getEntitlement();
-  const settingsAfter = await vault.database.read(readSettings);
-  // A slow answer must not undo a purchase that was made while it was on its way.
-  if (settingsAfter.premiumActive === settingsBefore.premiumActive)
-    await cacheEntitlement(vault, entitlement);
+  const { active, expiresAt } = await vault.services.billing.getEntitlement();
+  await vault.database.write(async (transaction) => {
+    const { premiumActive, premiumExpiresAt } = await readSettings(transaction);
+    // A slow answer must not undo a purchase or restore that finished in the meantime.
+    const isStale =
+      premiumActive !== settingsBefore.premiumActive ||
+      premiumExpiresAt !== settingsBefore.premiumExpiresAt;
+    if (isStale) return;
+    await writeSettings(transaction, { premiumActive: active, premiumExpiresAt: expiresAt });
+  });
 }
 
 export async function purchasePremium(vault: Vault): Promise<StoreOutcome> {
   const result = await vault.services.billing.purchase().catch(() => null);
   if (result === null) return 'unavailable';
-  if (result.status === 'active')
+  if (result.status === 'active') {
     await cacheEntitlement(vault, { active: true, expiresAt: result.expiresAt });
+  }
   return result.status === 'failed' ? result.reason : result.status;
 }
 

@@ -42,9 +42,13 @@ export async function saveItem(
     await writeItems(vault, transaction, [item]);
     await upsertAttachments(transaction, await deleteDraft(transaction, item.id));
     const attachments = await listAttachments(transaction, item.id);
-    await deleteAttachments(transaction, removedAttachmentIds);
+    const removed = attachments.filter(({ id }) => removedAttachmentIds.includes(id));
+    await deleteAttachments(
+      transaction,
+      removed.map(({ id }) => id),
+    );
     await recordChange(transaction, vault.services.clock.getNow());
-    return attachments.filter(({ id }) => removedAttachmentIds.includes(id));
+    return removed;
   });
 
   await deleteAttachmentFiles(vault, removedAttachments);
