@@ -34,7 +34,7 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactNo
       <QueryContent query={contentsQuery}>
         {() => (
           <StateCard
-            illustration="safe"
+            illustration="envelope"
             title={t('backup.empty.title')}
             message={t('backup.empty.message')}
             action={{

@@ -12,7 +12,7 @@ import { renderFailureNotice } from './failure-notice';
 /** The name of the screen's title in the settings catalog. */
 export type ReadPurpose = 'restore' | 'checkBackup';
 
-const ILLUSTRATIONS = { restore: 'archive', checkBackup: 'magnifier' } as const;
+const ILLUSTRATIONS = { restore: 'restore', checkBackup: 'verified' } as const;
 
 interface FileStepProps {
   purpose: ReadPurpose;

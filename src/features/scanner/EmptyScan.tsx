@@ -32,7 +32,7 @@ function CaptureState({ capture }: { capture: PageCapture }): ReactNode {
     return (
       <>
         <StateCard
-          illustration="scanner"
+          illustration="camera"
           title={t('attachments.cameraDenied.title')}
           message={t('scanner.cameraDenied')}
           action={{ label: t('common.openSettings'), onPress: capture.openSettings }}

@@ -193,4 +193,66 @@ export const SCENES = {
       <Medallion x={208} y={164} glyph="camera" />
     </>
   ),
+  camera: (colors) => (
+    <>
+      <Rect x={116} y={34} width={60} height={36} rx={12} fill={colors.primary} />
+      <Rect x={70} y={52} width={152} height={112} rx={20} fill={colors.primary} />
+      <Circle cx={146} cy={108} r={34} fill={colors.onPrimary} />
+      <Circle
+        cx={146}
+        cy={108}
+        r={22}
+        fill={colors.documentTint}
+        stroke={colors.document}
+        strokeWidth={4}
+      />
+      <Stroke path="M90 72h12" color="onPrimary" width={6} />
+      <Medallion x={218} y={158} glyph="lock" />
+    </>
+  ),
+  envelope: (colors) => (
+    <>
+      <Paper x={148} y={74} angle={4} scale={0.9} type="document" />
+      <Path
+        d="M72 88l76 44 76-44v78a14 14 0 0 1-14 14H86a14 14 0 0 1-14-14Z"
+        fill={colors.surfaceMuted}
+        stroke={colors.paperLine}
+        strokeWidth={2}
+        strokeLinejoin="round"
+      />
+      <Medallion x={148} y={136} glyph="lock" />
+    </>
+  ),
+  restore: (colors) => (
+    <>
+      <Rect
+        x={168}
+        y={18}
+        width={92}
+        height={164}
+        rx={20}
+        fill={colors.background}
+        stroke={colors.primary}
+        strokeWidth={5}
+      />
+      <Stroke path="M205 31h18" color="primary" width={5} />
+      <Paper x={214} y={106} scale={0.56} type="product" />
+      <Paper x={76} y={92} angle={-10} scale={0.72} type="contract" />
+      <Paper x={100} y={112} angle={5} scale={0.72} type="document" />
+      <Medallion x={156} y={150} glyph="restore" />
+    </>
+  ),
+  verified: (colors) => (
+    <>
+      <Paper x={146} y={98} angle={-4} scale={1.1}>
+        <Rect x={-36} y={-50} width={72} height={96} rx={8} fill={colors.successTint} />
+        <Stroke
+          path="M-27-30l4 4 8-9M-27-2l4 4 8-9M-27 26l4 4 8-9M-4-30h30M-4-2h22M-4 26h28"
+          color="success"
+          width={3}
+        />
+      </Paper>
+      <Medallion x={204} y={156} glyph="check" />
+    </>
+  ),
 } satisfies Record<string, (colors: Colors) => ReactNode>;
