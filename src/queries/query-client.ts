@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryClient } from '@tanstack/react-query';
 
 /** The first segment of a query key says which changes make the query stale. */
 export type QueryScope =
@@ -11,8 +11,19 @@ export type QueryScope =
 
 export const ALL_SCOPES: QueryScope[] = ['state', 'lists', 'drafts'];
 
+/** Drops a finished mutation at once, since its variables can hold a password. */
+function createMutationCache(): MutationCache {
+  const cache = new MutationCache();
+  cache.subscribe((event) => {
+    const isFinished = event.type === 'updated' && event.mutation.state.status !== 'pending';
+    if (isFinished) cache.remove(event.mutation);
+  });
+  return cache;
+}
+
 export function createQueryClient(): QueryClient {
   return new QueryClient({
+    mutationCache: createMutationCache(),
     defaultOptions: {
       // The data is local: it never waits for a network, and changes only through a mutation.
       queries: {
@@ -22,8 +33,8 @@ export function createQueryClient(): QueryClient {
         gcTime: 0,
         structuralSharing: false,
       },
-      // A finished mutation is dropped at once, since its variables can hold a password.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      // With gcTime 0, a mutation that outlives its screen restarts a 0 ms timer until it ends.
+      mutations: { networkMode: 'always', gcTime: Infinity },
     },
   });
 }
