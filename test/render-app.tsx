@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { Platform } from 'react-native';
 
 import { App } from '../src/App';
@@ -10,15 +11,50 @@ import { fakeViews } from './views.fake';
 
 type Name = string | RegExp;
 
-/** Renders the app on a phone, as a cold start does. Call `screen.unmount()` to kill it. */
-export async function launchApp(services: TestServices): Promise<void> {
-  services.views = fakeViews;
-  services.device.isSplashVisible = true;
-  render(<App services={services} />);
-  await waitFor(() => expect(services.device.isSplashVisible).toBe(false));
+/** TanStack Query takes one turn to report a mutation, and another to report the refetch. */
+const IDLE_TURN_COUNT = 2;
+
+let commitCount = 0;
+
+/**
+ * Runs `action`, then turns of the event loop until the app stops rendering. That covers all
+ * database, file and scheduler work. Image and key derivation work needs a `findBy` query.
+ */
+export async function performAction(action: () => unknown): Promise<void> {
+  await act(async () => void action());
+  for (let idleTurnCount = 0; idleTurnCount < IDLE_TURN_COUNT;) {
+    const previousCommitCount = commitCount;
+    await act(() => new Promise<void>((resolve) => setTimeout(resolve)));
+    idleTurnCount = commitCount === previousCommitCount ? idleTurnCount + 1 : 0;
+  }
 }
 
-interface RenderAppOptions extends TestVaultOptions {
+/** Renders the app on a phone without waiting for its first frame. */
+export async function startApp(services: TestServices): Promise<void> {
+  services.views = fakeViews;
+  services.device.isSplashVisible = true;
+  render(
+    <Profiler id="app" onRender={() => (commitCount += 1)}>
+      <App services={services} />
+    </Profiler>,
+  );
+  await performAction(() => undefined);
+}
+
+/** Renders the app on a phone, as a cold start does. Call `screen.unmount()` to kill it. */
+export async function launchApp(services: TestServices): Promise<void> {
+  await startApp(services);
+  await waitFor(() => expect(services.device.isSplashVisible).toBe(false));
+  await performAction(() => undefined);
+}
+
+/** Kills the app and starts it again. */
+export function relaunchApp(services: TestServices): Promise<void> {
+  screen.unmount();
+  return launchApp(services);
+}
+
+export interface RenderAppOptions extends TestVaultOptions {
   /** Sets up the phone before the app starts. */
   prepare?: (vault: TestVault) => unknown;
 }
@@ -36,16 +72,32 @@ export async function renderApp({
 
 export async function press(name: Name, role = 'button'): Promise<void> {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await performAction(() => fireEvent.press(control));
 }
 
 export function openTab(name: string): Promise<void> {
   return press(name, Platform.OS === 'ios' ? 'button' : 'tab');
 }
 
+/** Presses the item's first row, since Home can list an item twice. */
+export async function openItem(title: string): Promise<void> {
+  const [row] = await screen.findAllByRole('button', { name: title });
+  await performAction(() => fireEvent.press(row!));
+}
+
+/** Opens an empty editor from Home or Library. */
+export async function openNewItem(type: 'Product' | 'Document' | 'Contract'): Promise<void> {
+  await press('Add an item');
+  await press(type);
+}
+
 export async function typeText(label: Name, text: string): Promise<void> {
   const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
+  await performAction(() => fireEvent.changeText(input, text));
+}
+
+export async function typeFields(textByLabel: Record<string, string>): Promise<void> {
+  for (const [label, text] of Object.entries(textByLabel)) await typeText(label, text);
 }
 
 export async function pickDate(label: string, date: CalendarDate): Promise<void> {
@@ -59,7 +111,12 @@ export async function returnToAppAt(
   { clock, device }: TestServices,
   now: Date | string,
 ): Promise<void> {
-  await act(async () => device.setActivity('background'));
+  await performAction(() => device.setActivity('background'));
   clock.setNow(now);
-  await act(async () => device.setActivity('active'));
+  await performAction(() => device.setActivity('active'));
+}
+
+/** Leaves the app and comes back `durationMs` later. */
+export function returnToAppAfter(services: TestServices, durationMs: number): Promise<void> {
+  return returnToAppAt(services, new Date(services.clock.getNow().getTime() + durationMs));
 }

@@ -1,4 +1,4 @@
-/* global jest */
+/* global afterEach, jest */
 require('react-native-gesture-handler/jestSetup');
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
@@ -43,4 +43,10 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
   return { __esModule: true, default: Modal };
 });
 
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
+// Registered before Testing Library's own cleanup, which yields to the event loop first and so
+// lets the timers of a mounted app update it outside act().
+afterEach(() => cleanupAsync());
+
+const { cleanupAsync, configure } = require('@testing-library/react-native');
+
+configure({ asyncUtilTimeout: 15_000 });
