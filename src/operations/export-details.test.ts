@@ -166,8 +166,9 @@ describe('JSON', () => {
         const exportedItems: Item[] = (await exportJson({ items })).items;
 
         expect(exportedItems).toHaveLength(items.length);
-        for (const item of items)
+        for (const item of items) {
           expect(exportedItems.find(({ id }) => id === item.id)).toMatchObject(item);
+        }
       }),
     );
   });

@@ -93,8 +93,9 @@ export function putEntry(model: Model, entry: ModelItem, now: Date): void {
   }
   for (const [key, reminder] of chosenReminders) {
     const isNew = !model.openReminders.has(key) && !model.deliveredKeys.has(key);
-    if (isNew && getFireTime(model, reminder) > now.getTime())
+    if (isNew && getFireTime(model, reminder) > now.getTime()) {
       model.openReminders.set(key, reminder);
+    }
   }
 }
 
