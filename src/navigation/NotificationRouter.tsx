@@ -22,7 +22,9 @@ export function NotificationRouter({
     if (routes.some((route) => isEditorOfItem(route, itemId))) return;
 
     const hasOpenWork = routes.some(({ name }) => WORK_ROUTES.includes(name));
-    if (!hasOpenWork) navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
+    // A tab that changes under a new screen gets no blur event, and would leave its sheet open.
+    const tabParams = itemId === null ? { screen: 'Home' } : undefined;
+    if (!hasOpenWork) navigation.dispatch(StackActions.popTo('Tabs', tabParams));
     if (itemId !== null) navigation.dispatch(StackActions.push('ItemDetail', { itemId }));
   });
   return null;

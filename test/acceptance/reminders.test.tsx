@@ -156,7 +156,7 @@ describe('scheduling', () => {
 });
 
 describe('a notification tap', () => {
-  test('opens the item from another screen, with Home behind it', async () => {
+  test('opens the item from another screen, with the current tab behind it', async () => {
     const services = await renderApp({ items: [buildPassport()] });
     await openTab('Settings');
     await press('About');
@@ -165,7 +165,7 @@ describe('a notification tap', () => {
     expect(screen.getByRole('heading', { name: 'Passport' })).toBeVisible();
     await press('Back');
 
-    expect(screen.getByRole('heading', { name: 'Home' })).toBeVisible();
+    expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
   });
 
   test('opens the item on a cold start', async () => {
