@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import type { AuthenticationResult } from '../../src/services/device-lock';
@@ -174,9 +174,11 @@ describe('a system view that the app opened', () => {
       await press('Gallery');
     },
     scanner: async ({ scanner }: TestServices) => {
-      scanner.scanPages = () => createDeferred<never>().promise;
+      const scanPages = jest.spyOn(scanner, 'scanPages');
+      scanPages.mockReturnValue(createDeferred<never>().promise);
       await press('Edit');
       await press('Scan');
+      await waitFor(() => expect(scanPages).toHaveBeenCalled());
     },
     'share sheet': async ({ sharing }: TestServices) => {
       sharing.shareMessage = () => createDeferred<never>().promise;
