@@ -60,6 +60,13 @@ it('puts the titles back when it is turned off', async () => {
   expect(listPendingTitles(vault)).toEqual(['Washing machine', 'Washing machine']);
 });
 
+it('unlocks while the database cannot be read', async () => {
+  const vault = await createTestVault({ settings: { appLockEnabled: true } });
+  failStatements(vault.services, /^SELECT/);
+
+  expect(await unlockApp(vault)).toBe('success');
+});
+
 describe('after the passcode of the phone was removed', () => {
   async function createVaultWithoutPasscode(): Promise<TestVault> {
     const vault = await createTestVault({ settings: { appLockEnabled: true } });

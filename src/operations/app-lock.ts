@@ -1,10 +1,14 @@
+import { getLocalization } from '../i18n/localization';
 import type { AuthenticationResult } from '../services/device-lock';
 
 import { updateSettings } from './update-settings';
 import { readLocalization, type Vault } from './vault';
 
 async function authenticate(vault: Vault): Promise<AuthenticationResult> {
-  const { t } = await readLocalization(vault);
+  // A failed read of the language must not lock the owner out.
+  const { t } = await readLocalization(vault).catch(() =>
+    getLocalization('system', vault.services.device.getLocale().languageTags),
+  );
   return vault.services.deviceLock.authenticate(t('lock.prompt'));
 }
 
