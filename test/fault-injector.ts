@@ -30,10 +30,6 @@ export interface FaultInjector {
   hasTriggered(): boolean;
 }
 
-export class InjectedError extends Error {
-  override name = 'InjectedError';
-}
-
 function interceptCalls(service: object, methodNames: string[], beforeCall: () => void): void {
   for (const methodName of methodNames) {
     const method = Reflect.get(service, methodName);
@@ -54,7 +50,7 @@ export function installFaultInjector(services: TestServices): FaultInjector {
     const callIndex = callCount;
     callCount += 1;
     if (callIndex === fault.callIndex || (fault.isPersistent && callIndex > fault.callIndex)) {
-      throw new InjectedError(`injected ${target} failure at callIndex ${callIndex}`);
+      throw new Error(`injected ${target} failure at callIndex ${callIndex}`);
     }
   }
 

@@ -13,8 +13,9 @@ export function isBackupOverdue(
   now: Date,
 ): boolean {
   const getAgeMs = (instant: string): number => now.getTime() - Date.parse(instant);
-  if (backupCardDismissedAt && getAgeMs(backupCardDismissedAt) < DISMISSAL_DURATION_MS)
+  if (backupCardDismissedAt && getAgeMs(backupCardDismissedAt) < DISMISSAL_DURATION_MS) {
     return false;
+  }
   return (
     firstChangeSinceBackupAt !== null && getAgeMs(firstChangeSinceBackupAt) > MAX_UNSAVED_AGE_MS
   );

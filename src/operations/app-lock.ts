@@ -16,8 +16,9 @@ async function authenticate(vault: Vault): Promise<AuthenticationResult> {
 export async function unlockApp(vault: Vault): Promise<AuthenticationResult> {
   const result = await authenticate(vault);
   // The owner gets in even when the setting cannot be written.
-  if (result === 'unavailable')
+  if (result === 'unavailable') {
     await Promise.allSettled([updateSettings(vault, { appLockEnabled: false })]);
+  }
   return result;
 }
 
