@@ -63,7 +63,10 @@ export function describeItemKind(item: Item, { t }: Localization): string {
     case 'product':
       return joinParts([typeName, `${item.brand} ${item.model}`.trim()]);
     case 'document':
-      return joinParts([typeName, item.docKind !== 'other' && t(`item.docKind.${item.docKind}`)]);
+      return joinParts([
+        item.docKind === 'other' ? typeName : t(`item.docKind.${item.docKind}`),
+        item.issuer,
+      ]);
     case 'contract':
       return joinParts([typeName, item.provider]);
   }
