@@ -43,7 +43,7 @@ it('shares the notice period and its deadline in the language of the app', async
   await shareItem(vault, contract);
 
   expect(vault.services.sharing.shares[0]?.text?.split('\n')).toEqual(
-    expect.arrayContaining(['Reziliere până la: 30 septembrie 2027', 'Preaviz: 3 luni']),
+    expect.arrayContaining(['Termen de reziliere: 30 septembrie 2027', 'Preaviz: 3 luni']),
   );
 });
 
