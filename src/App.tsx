@@ -1,4 +1,4 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -66,8 +66,14 @@ function Startup(): ReactNode {
   );
 }
 
-export function App({ services }: { services: Services }): ReactNode {
-  const [queryClient] = useState(createQueryClient);
+interface AppProps {
+  services: Services;
+  /** Holds the open vault. A root that can remount while operations run must keep its own. */
+  queryClient?: QueryClient;
+}
+
+export function App({ services, queryClient: keptClient }: AppProps): ReactNode {
+  const [queryClient] = useState(keptClient ?? createQueryClient);
   return (
     <GestureHandlerRootView style={layoutStyles.fill}>
       <SafeAreaProvider>

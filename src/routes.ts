@@ -16,10 +16,11 @@ export type LegalPage = 'privacy' | 'terms';
 export type RootParamList = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  TypePicker: undefined;
+  TypePicker: { hasJustSubscribed: boolean } | undefined;
   /** Edits the item or draft with `itemId`, or else starts a new item of `type` under that id. */
-  ItemEditor: { itemId: string; type: ItemType };
-  ItemDetail: { itemId: string };
+  ItemEditor: { itemId: string; type: ItemType; startsAtAttachments?: boolean };
+  /** iOS presents it as a modal when it is opened above one. */
+  ItemDetail: { itemId: string; isAboveModal?: boolean };
   Renew: { item: Item; keyDate: KeyDate };
   /** A file opened from the editor is read-only, since nothing may change before Save. */
   AttachmentViewer: { attachment: Attachment; isReadOnly: boolean };

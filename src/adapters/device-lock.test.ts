@@ -47,3 +47,9 @@ test.each([
     expect(Platform.OS === 'ios' ? ios : android).toHaveBeenCalled();
   },
 );
+
+test('asks Android for the protection anew each time, for a recreated Activity', async () => {
+  jest.clearAllMocks();
+  await deviceLock.setAppSwitcherProtection(true);
+  expect(ScreenCapture.allowScreenCaptureAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+});

@@ -19,13 +19,13 @@ export const deviceLock: DeviceLock = {
     return success ? 'success' : 'failure';
   },
 
-  setAppSwitcherProtection(isEnabled) {
+  async setAppSwitcherProtection(isEnabled) {
     // Android has only FLAG_SECURE for this, which blocks screenshots too.
     if (Platform.OS === 'android') {
-      return isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
-    }
-    return isEnabled
-      ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
-      : disableAppSwitcherProtectionAsync();
+      // The library skips a repeated request, but a recreated Activity has lost the flag.
+      await allowScreenCaptureAsync();
+      if (isEnabled) await preventScreenCaptureAsync();
+    } else if (isEnabled) await enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY);
+    else await disableAppSwitcherProtectionAsync();
   },
 };

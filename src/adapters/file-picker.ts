@@ -1,4 +1,6 @@
+import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
 import {
   getPendingResultAsync,
   type ImagePickerResult,
@@ -6,10 +8,12 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import type { FilePicker, PickedFile } from '../services/file-picker';
 
-import { deleteDocumentPickerInbox } from './library-copies';
+import { fileStore } from './file-store';
+import { deleteDocumentPickerInbox, DOCUMENT_PICKER_DIRECTORY_NAME } from './library-copies';
 import { mapStorageErrors } from './storage-errors';
 
 /** For an asset of unknown type, Android returns the owner's original and not a copy. */
@@ -19,11 +23,24 @@ function toPickedImages({ assets }: ImagePickerResult): PickedFile[] {
     .map(({ uri, fileName }) => ({ uri, name: fileName ?? null }));
 }
 
+async function copyToCache(contentUri: string): Promise<string> {
+  const { uri } = new File(Paths.cache, DOCUMENT_PICKER_DIRECTORY_NAME, randomUUID());
+  await fileStore.copy(contentUri, uri);
+  return uri;
+}
+
 async function pickDocuments(type: string, multiple: boolean): Promise<PickedFile[]> {
+  // On Android the picker copies on the main thread, where a large backup would freeze the app.
+  const copyToCacheDirectory = Platform.OS !== 'android';
   const { assets } = await mapStorageErrors(() =>
-    getDocumentAsync({ type, multiple, copyToCacheDirectory: true }),
+    getDocumentAsync({ type, multiple, copyToCacheDirectory }),
   ).finally(deleteDocumentPickerInbox);
-  return (assets ?? []).map(({ uri, name }) => ({ uri, name }));
+  return Promise.all(
+    (assets ?? []).map(async ({ uri, name }) => ({
+      uri: copyToCacheDirectory ? uri : await copyToCache(uri),
+      name,
+    })),
+  );
 }
 
 /** At the default `quality` of 1, gallery images are copied and not re-encoded. */

@@ -1,12 +1,13 @@
 import { Directory, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+export const DOCUMENT_PICKER_DIRECTORY_NAME = 'DocumentPicker';
 export const SCANNER_DIRECTORY_NAME = 'DocumentScanner';
 export const PRINT_DIRECTORY_NAME = 'Print';
 
 /** The share and save libraries are absent: given file URIs, they copy nothing. */
 const CACHE_DIRECTORY_NAMES = [
-  'DocumentPicker',
+  DOCUMENT_PICKER_DIRECTORY_NAME,
   'ImageManipulator',
   'ImagePicker',
   PRINT_DIRECTORY_NAME,

@@ -74,3 +74,8 @@ describe('without a native Intl.PluralRules, as on Hermes', () => {
     expect(t('common.duration.day', { count })).toBe(expectedText);
   });
 });
+
+it('shortens a long title that a sentence quotes', () => {
+  const { t } = getLocalization('en', []);
+  expect(t('editor.saved', { title: 'x'.repeat(120) })).toBe(`“${'x'.repeat(40)}…” saved`);
+});

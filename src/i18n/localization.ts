@@ -34,10 +34,19 @@ export interface Localization extends Formatter {
   t: TFunction;
 }
 
+const MAX_QUOTED_TITLE_LENGTH = 40;
+
 const localizations = new Map<string, Localization>();
 
 function findLanguage(languageTag: string): Language | undefined {
   return LANGUAGES.find((language) => language === languageTag.split('-')[0]);
+}
+
+/** For `{{title, short}}`, where a long title would push the rest of a sentence out of view. */
+function shortenTitle(title: string): string {
+  const characters = Array.from(title);
+  if (characters.length <= MAX_QUOTED_TITLE_LENGTH) return title;
+  return `${characters.slice(0, MAX_QUOTED_TITLE_LENGTH).join('').trimEnd()}…`;
 }
 
 function createLocalization(language: Language, languageTag: string): Localization {
@@ -49,6 +58,7 @@ function createLocalization(language: Language, languageTag: string): Localizati
     // The output is plain text, and a title may itself contain `{{` or `$t(`.
     interpolation: { escapeValue: false, skipOnVariables: true },
   });
+  i18n.services.formatter?.add('short', shortenTitle);
   return { ...createFormatter(languageTag), languageTag, i18n, t: i18n.t };
 }
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useScrollToView } from './StackScreen';
 
-/** Scrolls into view on mounting, since large text can push it off the screen. */
+/** Scrolls into view on mounting. */
 export function ScrollTarget({ children }: { children: ReactNode }): ReactNode {
   const scrollToView = useScrollToView();
   const viewRef = useRef<View>(null);

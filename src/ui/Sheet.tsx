@@ -19,6 +19,8 @@ const DISMISS_DISTANCE = 80;
 
 interface SheetProps extends SheetContentProps {
   control: SheetControl;
+  /** The time to focus an input: Android shows no keyboard for `autoFocus` in a new dialog. */
+  onShow?: () => void;
 }
 
 function SheetPanel({ control: { close }, ...contentProps }: SheetProps): ReactNode {
@@ -62,7 +64,7 @@ function SheetPanel({ control: { close }, ...contentProps }: SheetProps): ReactN
 }
 
 /** A bottom sheet that belongs to one screen, such as a confirmation or a list of options. */
-export function Sheet(props: SheetProps): ReactNode {
+export function Sheet({ onShow, ...props }: SheetProps): ReactNode {
   const { isOpen, close, handleClosed } = props.control;
 
   // A tapped notification can open another screen, which the sheet would cover.
@@ -84,6 +86,7 @@ export function Sheet(props: SheetProps): ReactNode {
       aria-label={props.title}
       visible={isOpen}
       onRequestClose={close}
+      onShow={onShow}
       onDismiss={handleClosed}
     >
       <SheetPanel {...props} />

@@ -8,7 +8,8 @@ export function Spinner(props: ActivityIndicatorProps): ReactNode {
   const { t } = useTranslation();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessible
+      accessibilityLabel={t('common.loading')}
       color={useColors().textTertiary}
       {...props}
     />

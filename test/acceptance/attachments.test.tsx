@@ -257,6 +257,17 @@ describe('after the app is killed', () => {
     expect(screen.getByRole('button', { name: 'Photo 11 Jan 2027, Image' })).toBeVisible();
   });
 
+  test('text typed before a crash in the foreground returns', async () => {
+    const services = await renderNewItem();
+    await typeText('Brand', 'Lenovo');
+    await waitFor(() => expect(countRows(services, 'drafts')).toBe(1));
+
+    await relaunchApp(services);
+    await press('Keep editing');
+
+    expect(screen.getByLabelText('Brand')).toHaveDisplayValue('Lenovo');
+  });
+
   test('saving the draft attaches its files and ends the offer', async () => {
     const services = await killDuringCamera();
     await press('Keep editing');

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import type { PersonalDocument } from '../../src/domain/item';
 import { deleteItem } from '../../src/operations/delete-item';
 import { buildDocument } from '../builders';
+import { createDeferred } from '../inject-faults';
 import { listPendingBodies, listTexts } from '../inspect-app';
 import {
   openItem,
@@ -151,7 +153,7 @@ describe('scheduling', () => {
     deliverReminder(services);
     await returnToAppAfter(services, 1000);
 
-    expect(screen.getByText('No reminders ahead')).toBeVisible();
+    expect(screen.getByText('No upcoming reminders')).toBeVisible();
   });
 });
 
@@ -166,6 +168,18 @@ describe('a notification tap', () => {
     await press('Back');
 
     expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  });
+
+  test('leaves an open picker alone on iOS, where navigating would dismiss it', async () => {
+    const services = await renderApp({ items: [buildPassport()] });
+    jest.spyOn(services.picker, 'pickPdfs').mockReturnValue(createDeferred<never>().promise);
+    await openNewItem('Product');
+    await press('PDF');
+
+    await tapReminder(services);
+
+    const expectedHeading = Platform.OS === 'ios' ? 'New product' : 'Passport';
+    expect(screen.getByRole('heading', { name: expectedHeading })).toBeVisible();
   });
 
   test('opens the item on a cold start', async () => {

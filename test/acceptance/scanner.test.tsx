@@ -378,7 +378,7 @@ describe('without a working scanner', () => {
 
   test.each([
     [new StorageFullError('disk is full'), /out of space/],
-    [new Error('scanner crashed'), /camera didn’t finish/],
+    [new Error('scanner crashed'), /scan didn’t work/],
   ])('explains the rejection %s', async (error, expectedMessage) => {
     services.scanner.queue(error);
 

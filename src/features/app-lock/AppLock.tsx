@@ -38,7 +38,8 @@ export function AppLock({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <>
-      <View aria-hidden={status !== 'open'} style={layoutStyles.fill}>
+      {/* A collapsable view would re-attach the native navigator whenever aria-hidden changes. */}
+      <View collapsable={false} aria-hidden={status !== 'open'} style={layoutStyles.fill}>
         {hasOpened && children}
       </View>
       {status !== 'open' && (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,6 +17,7 @@ import { SHARE_ICON } from '../../ui/Icon';
 import { Notice } from '../../ui/Notice';
 import { ScreenFrame } from '../../ui/ScreenFrame';
 import { Sheet } from '../../ui/Sheet';
+import type { TextInputHandle } from '../../ui/TextInput';
 import { useShowToast } from '../../ui/Toast';
 import { Toolbar, ToolButton } from '../../ui/Toolbar';
 import { layoutStyles } from '../../ui/layout';
@@ -39,6 +40,7 @@ export function AttachmentViewerScreen({
   const deletion = useDeleteAttachment();
   const renameSheet = useSheet();
   const deleteSheet = useSheet();
+  const nameInputRef = useRef<TextInputHandle>(null);
   const title = removeExtension(attachment.fileName);
 
   function shareFile(): void {
@@ -102,8 +104,12 @@ export function AttachmentViewerScreen({
           />
         </Toolbar>
       )}
-      <Sheet control={renameSheet} title={t('attachments.viewer.rename')}>
-        <RenameForm attachment={attachment} onRenamed={showNewName} />
+      <Sheet
+        onShow={() => nameInputRef.current?.focus()}
+        control={renameSheet}
+        title={t('attachments.viewer.rename')}
+      >
+        <RenameForm attachment={attachment} inputRef={nameInputRef} onRenamed={showNewName} />
       </Sheet>
       <ConfirmSheet
         control={deleteSheet}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_FILE_NAME_LENGTH, type Attachment } from '../../domain/attachment';
@@ -8,13 +8,15 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { TextField } from '../../ui/TextField';
+import type { TextInputHandle } from '../../ui/TextInput';
 
 interface RenameFormProps {
   attachment: Attachment;
+  inputRef: Ref<TextInputHandle>;
   onRenamed: (fileName: string) => void;
 }
 
-export function RenameForm({ attachment, onRenamed }: RenameFormProps): ReactNode {
+export function RenameForm({ attachment, inputRef, onRenamed }: RenameFormProps): ReactNode {
   const { t } = useTranslation();
   const renaming = useRenameAttachment(attachment);
   const [name, setName] = useState(removeExtension(attachment.fileName));
@@ -32,7 +34,7 @@ export function RenameForm({ attachment, onRenamed }: RenameFormProps): ReactNod
     <>
       <Card>
         <TextField
-          autoFocus
+          ref={inputRef}
           selectTextOnFocus
           label={t('attachments.viewer.name')}
           value={name}

@@ -24,8 +24,10 @@ export function ItemDetailScreen({ navigation, route }: RootScreenProps<'ItemDet
   const sharing = useShareItem();
   const item = query.isError ? undefined : query.data?.item;
 
-  function editItem(): void {
-    if (item) navigation.navigate('ItemEditor', { itemId: item.id, type: item.type });
+  function openEditor(startsAtAttachments: boolean): void {
+    if (item) {
+      navigation.navigate('ItemEditor', { itemId: item.id, type: item.type, startsAtAttachments });
+    }
   }
 
   const actions = item && (
@@ -36,7 +38,12 @@ export function ItemDetailScreen({ navigation, route }: RootScreenProps<'ItemDet
         isBusy={sharing.isPending}
         onPress={() => sharing.mutate(item)}
       />
-      <Button isCompact variant="secondary" label={t('detail.edit')} onPress={editItem} />
+      <Button
+        isCompact
+        variant="secondary"
+        label={t('detail.edit')}
+        onPress={() => openEditor(false)}
+      />
     </>
   );
 
@@ -54,6 +61,7 @@ export function ItemDetailScreen({ navigation, route }: RootScreenProps<'ItemDet
 
   return (
     <StackScreen
+      isModal={route.params.isAboveModal}
       header={{ exit: 'back', actions }}
       collapsedTitle={item?.title}
       notice={renderShareNotice()}
@@ -63,9 +71,12 @@ export function ItemDetailScreen({ navigation, route }: RootScreenProps<'ItemDet
           record ? (
             <>
               <ItemHeading item={record.item} />
-              <KeyDates record={record} onEdit={editItem} />
+              <KeyDates record={record} onEdit={() => openEditor(false)} />
               <Section title={t('attachments.title')}>
-                <DetailAttachments attachments={record.attachments} onEdit={editItem} />
+                <DetailAttachments
+                  attachments={record.attachments}
+                  onEdit={() => openEditor(true)}
+                />
               </Section>
               <Section title={t('detail.details')}>
                 <FieldsCard item={record.item} />

@@ -88,6 +88,11 @@ export function KeyDateCard({
               {t('detail.daysAgo', { count: -dayCount })}
             </Text>
           )}
+          {status === 'due' && item.type === 'product' && (
+            <Text variant="caption" color="textTertiary">
+              {t('common.duration.month', { count: item.warrantyMonths })}
+            </Text>
+          )}
           {status === 'valid' && (
             <Text variant="caption" color="textTertiary">
               {t('detail.daysLeft', { count: dayCount })}

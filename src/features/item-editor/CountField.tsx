@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import type { NoticeUnit } from '../../domain/item';
+import { parseCount } from '../../domain/item-form';
 import { CardBlock } from '../../ui/Card';
 import { FieldError } from '../../ui/FieldError';
 import { SplitLine } from '../../ui/SplitLine';
@@ -13,7 +16,8 @@ const INPUT_WIDTH = 64;
 
 interface CountFieldProps extends TextInputProps {
   label: string;
-  unit: string;
+  unit: NoticeUnit;
+  value: string;
   error: string | undefined;
   /** The chips below the input. */
   children: ReactNode;
@@ -27,6 +31,7 @@ export function CountField({
   children,
   ...inputProps
 }: CountFieldProps): ReactNode {
+  const { t } = useTranslation();
   const { surfaceMuted } = useColors();
   const { fontScale } = useWindowDimensions();
   return (
@@ -37,7 +42,7 @@ export function CountField({
         </Text>
         <View style={styles.value}>
           <TextInput
-            aria-label={`${label}, ${unit}`}
+            aria-label={`${label}, ${t(`editor.unit.${unit}`)}`}
             accessibilityHint={error}
             inputMode="numeric"
             returnKeyType="done"
@@ -50,7 +55,9 @@ export function CountField({
             {...inputProps}
           />
           <Text aria-hidden color="textTertiary">
-            {unit}
+            {t(`editor.unitAfterCount.${unit}`, {
+              count: Math.max(0, parseCount(inputProps.value)),
+            })}
           </Text>
         </View>
       </SplitLine>

@@ -53,7 +53,9 @@ export function FormDateField({ name, isRequired = false }: FormDateFieldProps):
         onChange={onChange}
         onClear={isRequired ? undefined : () => onChange(null)}
       />
-      {keyDateName && value !== null && <ReminderToggles dateField={keyDateName} date={value} />}
+      {keyDateName && value !== null && !fieldState.error && (
+        <ReminderToggles dateField={keyDateName} date={value} />
+      )}
     </View>
   );
 }

@@ -9,6 +9,7 @@ import type { RootScreenProps } from '../../routes';
 import { useServices } from '../../services/services-context';
 import { Button } from '../../ui/Button';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { ScrollTarget } from '../../ui/ScrollTarget';
 import { StackScreen } from '../../ui/StackScreen';
 import { useShowToast } from '../../ui/Toast';
 import { useLeaveGuard } from '../../ui/use-leave-guard';
@@ -30,7 +31,11 @@ const FIELDS_BY_TYPE = {
   contract: { Dates: ContractDates, Details: ContractDetails },
 };
 
-export function ItemForm(target: EditorTarget): ReactNode {
+interface ItemFormProps extends EditorTarget {
+  startsAtAttachments?: boolean;
+}
+
+export function ItemForm({ startsAtAttachments, ...target }: ItemFormProps): ReactNode {
   const { itemId, type, data } = target;
   const { t } = useTranslation();
   const navigation = useNavigation<RootScreenProps<'ItemEditor'>['navigation']>();
@@ -40,7 +45,8 @@ export function ItemForm(target: EditorTarget): ReactNode {
   const discarding = useDiscardDraft();
 
   const [{ isNew, isResumed }] = useState({ isNew: !data.item, isResumed: data.draft !== null });
-  const { control, getValues, setFocus, setValue, handleSubmit, formState } = useItemForm(target);
+  const { control, getValues, setFocus, setValue, subscribe, handleSubmit, formState } =
+    useItemForm(target);
   const editorForm = useMemo(
     () => ({ control, getValues, setFocus, setValue }),
     [control, getValues, setFocus, setValue],
@@ -56,7 +62,7 @@ export function ItemForm(target: EditorTarget): ReactNode {
   const guard = useLeaveGuard(hasUnsavedWork);
   /** Set from Save or Discard on, so that a double tap or a late draft changes nothing. */
   const isClosingRef = useRef(false);
-  useStoredDraft({ getDraft, hasUnsavedWork, isClosing: () => isClosingRef.current });
+  useStoredDraft({ getDraft, subscribe, hasUnsavedWork, isClosing: () => isClosingRef.current });
 
   function saveItem(item: Item): void {
     if (isClosingRef.current) return;
@@ -86,6 +92,7 @@ export function ItemForm(target: EditorTarget): ReactNode {
   // A save that has started cannot be discarded, so the question waits for it to fail.
   const canDiscard = saving.isIdle || saving.isError;
   const { Dates, Details } = FIELDS_BY_TYPE[type];
+  const attachments = <AttachmentsSection data={data} picker={picker} />;
   const saveButton = (
     <Button
       isCompact
@@ -109,7 +116,7 @@ export function ItemForm(target: EditorTarget): ReactNode {
       >
         <TitleCard type={type} shouldFocus={isNew && !isResumed} />
         <Dates />
-        <AttachmentsSection data={data} picker={picker} />
+        {startsAtAttachments ? <ScrollTarget>{attachments}</ScrollTarget> : attachments}
         <Details />
         <NotesCard />
       </StackScreen>

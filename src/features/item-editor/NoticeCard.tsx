@@ -34,7 +34,7 @@ export function NoticeCard(): ReactNode {
       <CountField
         ref={ref}
         label={t('item.field.noticePeriod')}
-        unit={t(`editor.unit.${value.unit}`)}
+        unit={value.unit}
         value={value.count}
         error={useErrorMessage(fieldState.error)}
         onChangeText={(text) => onChange({ ...value, count: text })}

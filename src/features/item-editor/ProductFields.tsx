@@ -31,7 +31,7 @@ function WarrantyLengthField(): ReactNode {
     <CountField
       ref={ref}
       label={t('item.field.warrantyMonths')}
-      unit={t('editor.unit.month')}
+      unit="month"
       value={value}
       error={useErrorMessage(fieldState.error)}
       onChangeText={onChange}

@@ -39,9 +39,11 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
 
   // Follows the setting, not the purchase, so that a pending purchase that clears also counts.
   const leaveAsSubscriber = useEffectEvent(() => {
+    if (route.params.isAddingItem) {
+      return navigation.replace('TypePicker', { hasJustSubscribed: true });
+    }
     showToast(t('premium.outcome.active'));
-    if (route.params.isAddingItem) navigation.replace('TypePicker');
-    else navigation.goBack();
+    navigation.goBack();
   });
   useEffect(() => {
     if (premiumActive && isFocused) leaveAsSubscriber();

@@ -28,7 +28,9 @@ export function AppLockCard(): ReactNode {
           subtitle={t('lock.settingHint')}
           trailing={
             <Switch
-              aria-label={t('lock.setting')}
+              // Switch ignores aria-label, and aligns itself to the top on iOS.
+              accessibilityLabel={t('lock.setting')}
+              style={{ alignSelf: 'center' }}
               value={change.isPending ? change.variables : appLockEnabled}
               disabled={change.isPending}
               trackColor={{ true: success, false: textTertiary }}

@@ -12,10 +12,11 @@ import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { SheetContent } from '../../ui/SheetContent';
+import { StoreNotice } from '../../ui/StoreNotice';
 import { Text } from '../../ui/Text';
 import { TYPE_ICONS } from '../../ui/item-icons';
 
-export function TypePickerScreen({ navigation }: RootScreenProps<'TypePicker'>): ReactNode {
+export function TypePickerScreen({ navigation, route }: RootScreenProps<'TypePicker'>): ReactNode {
   const { t } = useTranslation();
   const vault = useVault();
   const { premiumActive } = useSettings();
@@ -23,6 +24,7 @@ export function TypePickerScreen({ navigation }: RootScreenProps<'TypePicker'>):
 
   return (
     <SheetContent title={t('home.typePicker.title')}>
+      {route.params?.hasJustSubscribed && <StoreNotice outcome="active" />}
       <Card>
         {ITEM_TYPES.map((type) => (
           <ListRow
