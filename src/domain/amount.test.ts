@@ -38,11 +38,23 @@ describe.each(['.', ','] as const)('where the decimal separator is "%s"', (separ
   });
 
   it.each([
+    ['649,-', 'EUR', '649.00'],
+    ['899.--', 'CHF', '899.00'],
+    ['€ 79', 'EUR', '79.00'],
+    ['1.299,99\u00a0€', 'EUR', '1299.99'],
+    ['49 Lei', 'RON', '49.00'],
+    ['149,90 RON', 'RON', '149.90'],
+  ])('reads "%s" as on a receipt in %s', (input, currency, expectedAmount) => {
+    expect(parseAmount(input, currency, separator)).toBe(expectedAmount);
+  });
+
+  it.each([
     '',
     ',',
     '-5',
     '1e3',
-    '€5',
+    '$5',
+    '49 lei',
     '4 65',
     '1.29.99',
     '1,2.50',

@@ -1,4 +1,4 @@
-import { getFractionDigitCount } from './currency';
+import { getFractionDigitCount, listCurrencySigns } from './currency';
 
 export type DecimalSeparator = '.' | ',';
 
@@ -6,6 +6,16 @@ export type DecimalSeparator = '.' | ',';
 const INTEGER_PATTERN = /^(\d*|[1-9]\d{0,2}([.,])\d{3}(\2\d{3})*)$/;
 /** Only before three digits, so that `4 65` is refused instead of being read as 465. */
 const SPACE_GROUPING_PATTERN = /[\s'’](?=\d{3}(\D|$))/g;
+/** The dash that stands for no cents, as in `649,-`. */
+const NO_CENTS_PATTERN = /[.,][-–]{1,2}$/;
+
+/** The sign of another currency stays, so that such an amount is refused. */
+function removeCurrencySign(text: string, currency: string): string {
+  const sign = listCurrencySigns(currency).find(
+    (candidate) => text.startsWith(candidate) || text.endsWith(candidate),
+  );
+  return sign ? text.replace(sign, '').trim() : text;
+}
 
 /** Returns the index of the decimal separator in `text`, or -1 when it has none. */
 function findDecimalIndex(text: string, localeSeparator: DecimalSeparator): number {
@@ -25,7 +35,9 @@ export function parseAmount(
   currency: string,
   localeSeparator: DecimalSeparator,
 ): string | null {
-  const text = input.trim().replace(SPACE_GROUPING_PATTERN, '');
+  const text = removeCurrencySign(input.trim().toLowerCase(), currency)
+    .replace(NO_CENTS_PATTERN, '')
+    .replace(SPACE_GROUPING_PATTERN, '');
   if (!/^[\d.,]*\d[\d.,]*$/.test(text)) return null;
 
   const decimalIndex = findDecimalIndex(text, localeSeparator);

@@ -22,3 +22,16 @@ export function getFractionDigitCount(currency: string): number {
   if (ZERO_DIGIT_CODES.includes(currency)) return 0;
   return THREE_DIGIT_CODES.includes(currency) ? 3 : 2;
 }
+
+const CURRENCY_SIGNS: Record<string, string[]> = {
+  CHF: ['fr.'],
+  EUR: ['€', 'euro'],
+  GBP: ['£'],
+  RON: ['lei'],
+  USD: ['$'],
+};
+
+/** Lists, in lower case, what people write beside an amount in `currency`. */
+export function listCurrencySigns(currency: string): string[] {
+  return [...(CURRENCY_SIGNS[currency] ?? []), currency.toLowerCase()];
+}
