@@ -53,6 +53,8 @@ export function StackScreen({
   const footerHeight = footer ? measuredFooterHeight : 0;
   const [isScrolled, setIsScrolled] = useState(false);
   const [isCollapsed, setIsCollapsed] = useState(false);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
 
@@ -76,6 +78,8 @@ export function StackScreen({
           setIsScrolled(contentOffset.y > SPACING.xs);
           setIsCollapsed(contentOffset.y > COLLAPSE_OFFSET);
         }}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
@@ -97,6 +101,12 @@ export function StackScreen({
           offset={{ opened: bottomInset }}
           style={{ backgroundColor: background }}
         >
+          <View
+            style={[
+              styles.hairline,
+              contentHeight > viewportHeight + SPACING.lg && { backgroundColor: border },
+            ]}
+          />
           <View
             onLayout={({ nativeEvent }) => setMeasuredFooterHeight(nativeEvent.layout.height)}
             style={[layoutStyles.column, styles.footer, { paddingBottom: bottomPadding }]}

@@ -1,3 +1,7 @@
+body:has(.preview-page) {
+  margin: 0;
+}
+
 .preview-page {
   --surface: light-dark(#fff, #2a2825);
   --control: light-dark(#f1ede5, #3b3834);

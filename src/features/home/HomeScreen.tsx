@@ -65,7 +65,7 @@ export function HomeScreen(): ReactNode {
       <PageTitle
         title={t('common.tab.home')}
         subtitle={joinParts([
-          formatDate(window.today, 'weekday'),
+          formatDate(window.today, 'weekday').replace(/^./, (letter) => letter.toUpperCase()),
           attentionCount > 0 && t('home.attentionCount', { count: attentionCount }),
         ])}
         action={
