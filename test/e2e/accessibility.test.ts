@@ -1,20 +1,14 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { test } from 'node:test';
 
 import axe from 'axe-core';
 import type { Page } from 'playwright-core';
 
-import { startPreview, type Preview } from './preview';
 import { runJourney } from './states/journey';
 import { JOURNEYS } from './states/journeys';
+import { getPreview } from './test-flow';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-
-let preview: Preview;
-before(async () => {
-  preview = await startPreview();
-});
-after(() => preview.close());
 
 async function listViolations(page: Page) {
   await page.evaluate(axe.source);
@@ -31,7 +25,7 @@ for (const [journeyName, journey] of Object.entries(JOURNEYS)) {
   test(`finds no WCAG violation in the states of ${journeyName}`, async () => {
     const violations: string[] = [];
 
-    await runJourney(preview, journey, {}, async (stateName, { page }) => {
+    await runJourney(getPreview(), journey, {}, async (stateName, { page }) => {
       violations.push(...(await listViolations(page)).map((text) => `${stateName}: ${text}`));
     });
 

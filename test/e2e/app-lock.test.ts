@@ -1,63 +1,50 @@
 import assert from 'node:assert/strict';
 
-import type { Page } from 'playwright-core';
-
-import {
-  getControl,
-  openNewItem,
-  press,
-  saveItem,
-  testFlow,
-  typeFields,
-  waitForHeading,
-} from './app-driver';
+import type { AppDriver } from './app-driver';
+import { testFlow } from './test-flow';
 
 const LOCK_TITLE = 'Paperdue is locked';
 
-function answerPrompt(page: Page, answer: 'Authenticate' | 'Cancel'): Promise<void> {
+function answerPrompt(app: AppDriver, answer: 'Authenticate' | 'Cancel'): Promise<void> {
   // The app's modal marks the rest of the page as hidden, which a system dialog never is.
-  return page.getByLabel('Phone unlock').getByText(answer).click();
+  return app.page.getByLabel('Phone unlock').getByText(answer).click();
 }
 
-testFlow(
-  'once turned on, the lock guards the next launch',
-  { scenario: 'free' },
-  async ({ page, relaunch }) => {
-    await press(page, 'Settings', 'tab');
-    await press(page, 'App lock', 'switch');
-    await answerPrompt(page, 'Authenticate');
-    await page.waitForFunction(() =>
-      window.preview
-        .getState()
-        .pendingNotifications.every(({ title }) => title === 'A date is coming up'),
-    );
+testFlow('once turned on, the lock guards the next launch', { scenario: 'free' }, async (app) => {
+  await app.openTab('settings');
+  await app.press('App lock', 'switch');
+  await answerPrompt(app, 'Authenticate');
+  await app.page.waitForFunction(() =>
+    window.preview
+      .getState()
+      .pendingNotifications.every(({ title }) => title === 'A date is coming up'),
+  );
 
-    await relaunch();
-    await answerPrompt(page, 'Cancel');
-    await waitForHeading(page, LOCK_TITLE);
-    assert.equal(await page.getByText('Washing machine').count(), 0);
-    await press(page, 'Unlock');
-    await answerPrompt(page, 'Authenticate');
+  await app.relaunch();
+  await answerPrompt(app, 'Cancel');
+  await app.waitForHeading(LOCK_TITLE);
+  assert.equal(await app.page.getByText('Washing machine').count(), 0);
+  await app.press('Unlock');
+  await answerPrompt(app, 'Authenticate');
 
-    await waitForHeading(page, 'Home');
-  },
-);
+  await app.waitForHeading('Home');
+});
 
 testFlow(
   'a minute in the background locks the app and keeps the open form',
   { scenario: 'locked' },
-  async ({ page }) => {
-    await answerPrompt(page, 'Authenticate');
-    await openNewItem(page, 'Document');
-    await typeFields(page, { Title: 'Visa' });
+  async (app) => {
+    await answerPrompt(app, 'Authenticate');
+    await app.openNewItem('Document');
+    await app.typeFields({ Title: 'Visa' });
 
-    await page.evaluate(() => window.preview.setActivity('background'));
-    await page.evaluate(() => window.preview.advanceClock(61_000));
-    await page.getByText('Return to Paperdue').click();
-    await waitForHeading(page, LOCK_TITLE);
-    assert.equal(await getControl(page, 'Title', 'textbox').count(), 0);
-    await answerPrompt(page, 'Authenticate');
+    await app.page.evaluate(() => window.preview.setActivity('background'));
+    await app.advanceClock(61_000);
+    await app.page.getByText('Return to Paperdue').click();
+    await app.waitForHeading(LOCK_TITLE);
+    assert.equal(await app.getControl('Title', 'textbox').count(), 0);
+    await answerPrompt(app, 'Authenticate');
 
-    await saveItem(page, 'Visa');
+    await app.saveItem('Visa');
   },
 );

@@ -1,35 +1,23 @@
 import assert from 'node:assert/strict';
 
-import {
-  getControl,
-  listPendingBodies,
-  openItem,
-  openNewItem,
-  pickDate,
-  press,
-  saveItem,
-  testFlow,
-  typeFields,
-  waitForHeading,
-  waitForText,
-} from './app-driver';
+import { testFlow } from './test-flow';
 
 testFlow(
   'a notice period gives a contract a deadline with reminders',
   { scenario: 'empty' },
-  async ({ page }) => {
-    await openNewItem(page, 'Contract');
-    await typeFields(page, { Title: 'Mobile plan', 'Notice period, months': '3' });
-    await pickDate(page, 'End date', '2027-12-31');
-    await saveItem(page, 'Mobile plan');
-    await waitForText(page, '30 September 2027');
-    await press(page, 'Back');
+  async (app) => {
+    await app.openNewItem('Contract');
+    await app.typeFields({ Title: 'Mobile plan', 'Notice period, months': '3' });
+    await app.pickDate('End date', '2027-12-31');
+    await app.saveItem('Mobile plan');
+    await app.waitForText('30 September 2027');
+    await app.press('Back');
 
-    await page.evaluate(() => window.preview.jumpToNextReminder());
+    await app.page.evaluate(() => window.preview.jumpToNextReminder());
 
-    await waitForText(page, /^Cancel by 30 Sep/);
+    await app.waitForText(/^Cancel by 30 Sep/);
     assert.match(
-      await getControl(page, 'Notification', 'region').innerText(),
+      await app.getControl('Notification', 'region').innerText(),
       /The last day to cancel is in 60 days, on 30 September/,
     );
   },
@@ -38,16 +26,16 @@ testFlow(
 testFlow(
   'renewing an expired document keeps its file and reminds again',
   { scenario: 'free' },
-  async ({ page }) => {
-    await openItem(page, 'Car inspection');
-    await press(page, 'Renew');
-    await waitForHeading(page, 'Renew “Car inspection”');
+  async (app) => {
+    await app.openItem('Car inspection');
+    await app.press('Renew');
+    await app.waitForHeading('Renew “Car inspection”');
 
-    await press(page, '24 months', 'radio');
-    await getControl(page, 'Renew').last().click();
+    await app.press('24 months', 'radio');
+    await app.getControl('Renew').last().click();
 
-    await waitForText(page, '4 January 2029');
-    await getControl(page, /^Inspection report/).waitFor();
-    assert.ok((await listPendingBodies(page)).includes('Expires in 60 days, on 4 January'));
+    await app.waitForText('4 January 2029');
+    await app.getControl(/^Inspection report/).waitFor();
+    assert.ok((await app.listPendingBodies()).includes('Expires in 60 days, on 4 January'));
   },
 );

@@ -1,43 +1,31 @@
-import {
-  openItem,
-  press,
-  saveItem,
-  testFlow,
-  typeFields,
-  waitForHeading,
-  waitForText,
-} from './app-driver';
+import { testFlow } from './test-flow';
 
-testFlow(
-  'the free limit blocks adding and allows editing',
-  { scenario: 'limit' },
-  async ({ page }) => {
-    await press(page, 'Add an item');
-    await waitForText(page, /You’ve used your 5 free items/);
-    await press(page, 'Close');
+testFlow('the free limit blocks adding and allows editing', { scenario: 'limit' }, async (app) => {
+  await app.press('Add an item');
+  await app.waitForText(/You’ve used your 5 free items/);
+  await app.press('Close');
 
-    await openItem(page, 'Electricity');
-    await press(page, 'Edit');
-    await typeFields(page, { Title: 'Green electricity' });
+  await app.openItem('Electricity');
+  await app.press('Edit');
+  await app.typeFields({ Title: 'Green electricity' });
 
-    await saveItem(page, 'Green electricity');
-  },
-);
+  await app.saveItem('Green electricity');
+});
 
 testFlow(
   'a purchase lifts the limit, also on an offline launch',
   { scenario: 'limit' },
-  async ({ page, relaunch }) => {
-    await press(page, 'Add an item');
-    await waitForText(page, '€9.99 a year');
-    await press(page, 'Buy');
-    await press(page, /^Document\b/);
-    await typeFields(page, { Title: 'Visa' });
-    await saveItem(page, 'Visa');
+  async (app) => {
+    await app.press('Add an item');
+    await app.waitForText('€9.99 a year');
+    await app.press('Buy');
+    await app.press(/^Document\b/);
+    await app.typeFields({ Title: 'Visa' });
+    await app.saveItem('Visa');
 
-    await relaunch({ billing: 'unreachable' });
-    await press(page, 'Add an item');
+    await app.relaunch({ billing: 'unreachable' });
+    await app.press('Add an item');
 
-    await waitForHeading(page, 'What are you adding?');
+    await app.waitForHeading('What are you adding?');
   },
 );

@@ -1,6 +1,7 @@
 import { generatePdf } from '../../node/generated-files';
+import type { InputFile } from '../app-driver';
 
-import type { InputFile, Journey } from './journey';
+import type { Journey } from './journey';
 
 function buildPdfFile(name: string, bytes: Uint8Array | string): InputFile {
   return { name, mimeType: 'application/pdf', buffer: Buffer.from(bytes) };
@@ -9,123 +10,123 @@ function buildPdfFile(name: string, bytes: Uint8Array | string): InputFile {
 export const ITEM_JOURNEYS: Record<string, Journey> = {
   detail: {
     parameters: { scenario: 'sample' },
-    async run({ t, press }, capture) {
-      await press('Washing machine');
+    async run({ t, pressByPrefix }, capture) {
+      await pressByPrefix('Washing machine');
       await capture('product');
-      await press('Invoice');
+      await pressByPrefix('Invoice');
       await capture('pdf-viewer');
-      await press(t('common.close'));
-      await press('Serial label');
+      await pressByPrefix(t('common.close'));
+      await pressByPrefix('Serial label');
       await capture('image-viewer');
-      await press(t('attachments.viewer.rename'));
+      await pressByPrefix(t('attachments.viewer.rename'));
       await capture('rename');
-      await press(t('common.save'));
-      await press(t('common.delete'));
+      await pressByPrefix(t('common.save'));
+      await pressByPrefix(t('common.delete'));
       await capture('delete-attachment');
     },
   },
   'detail-end': {
     parameters: { scenario: 'free' },
-    async run({ t, press, reveal }, capture) {
-      await press('Washing machine');
-      await reveal(t('common.delete'));
+    async run({ t, pressByPrefix, scrollToText }, capture) {
+      await pressByPrefix('Washing machine');
+      await scrollToText(t('common.delete'));
       await capture('fields');
-      await press(t('common.delete'));
+      await pressByPrefix(t('common.delete'));
       await capture('delete');
     },
   },
   renew: {
     parameters: { scenario: 'sample' },
-    async run({ t, press, openTab, fill }, capture) {
-      await press('Car inspection');
+    async run({ t, pressByPrefix, openTab, typeByPrefix }, capture) {
+      await pressByPrefix('Car inspection');
       await capture('expired-document');
-      await press(t('detail.renew.action'));
+      await pressByPrefix(t('detail.renew.action'));
       await capture('sheet');
-      await press(t('detail.renew.action'));
+      await pressByPrefix(t('detail.renew.action'));
       await capture('renewed');
-      await press(t('common.back'));
-      await press('Home internet');
+      await pressByPrefix(t('common.back'));
+      await pressByPrefix('Home internet');
       await capture('contract');
-      await press(t('common.back'));
+      await pressByPrefix(t('common.back'));
       await openTab('library');
-      await fill(t('library.search'), 'gym');
-      await press('Gym membership');
+      await typeByPrefix(t('library.search'), 'gym');
+      await pressByPrefix('Gym membership');
       await capture('undated');
     },
   },
   'missing-file': {
     parameters: { scenario: 'missingFiles' },
-    async run({ t, press, reveal }, capture) {
-      await press('Washing machine');
-      await reveal(t('attachments.missing'));
+    async run({ t, pressByPrefix, scrollToText }, capture) {
+      await pressByPrefix('Washing machine');
+      await scrollToText(t('attachments.missing'));
       await capture('detail');
-      await press('Invoice');
+      await pressByPrefix('Invoice');
       await capture('viewer');
     },
   },
   'product-editor': {
     parameters: { scenario: 'free' },
-    async run({ t, press, fill, pickDate, reveal, updatePhone }, capture) {
-      await press(t('common.addItem'));
+    async run({ t, pressByPrefix, typeByPrefix, pickDate, scrollToText, updatePhone }, capture) {
+      await pressByPrefix(t('common.addItem'));
       await capture('type-picker');
-      await press(`${t('item.type.product')} ${t('home.typePicker.product')}`);
+      await pressByPrefix(`${t('item.type.product')} ${t('home.typePicker.product')}`);
       await capture('new');
-      await press(`${t('item.field.purchaseDate')},`);
+      await pressByPrefix(`${t('item.field.purchaseDate')},`);
       await capture('date-picker');
-      await press(t('common.done'));
-      await fill(t('item.field.warrantyMonths'), '300');
-      await fill(t('item.field.price'), '4.6555');
-      await press(t('common.save'));
+      await pressByPrefix(t('common.done'));
+      await typeByPrefix(t('item.field.warrantyMonths'), '300');
+      await typeByPrefix(t('item.field.price'), '4.6555');
+      await pressByPrefix(t('common.save'));
       await capture('errors');
-      await reveal(t('item.field.notes'));
+      await scrollToText(t('item.field.notes'));
       await capture('amount-error');
-      await press(`${t('item.field.currency')},`);
+      await pressByPrefix(`${t('item.field.currency')},`);
       await capture('currency');
-      await press('RON', 'radio');
-      await fill(t('item.field.price'), '649');
+      await pressByPrefix('RON', 'radio');
+      await typeByPrefix(t('item.field.price'), '649');
       await pickDate(t('item.field.purchaseDate'), '2025-02-20');
-      await fill(t('item.field.warrantyMonths'), '24');
-      await fill(t('item.field.title'), 'Dishwasher');
+      await typeByPrefix(t('item.field.warrantyMonths'), '24');
+      await typeByPrefix(t('item.field.title'), 'Dishwasher');
       await capture('filled');
       await updatePhone({ failure: 'writes' });
-      await press(t('common.save'));
+      await pressByPrefix(t('common.save'));
       await capture('save-failed');
-      await press(t('common.cancel'));
+      await pressByPrefix(t('common.cancel'));
       await capture('discard');
     },
   },
   'other-editors': {
     parameters: { scenario: 'sample' },
-    async run({ t, press, fill, pickDate, reveal }, capture) {
-      await press('Passport');
-      await press(t('detail.edit'));
+    async run({ t, pressByPrefix, typeByPrefix, pickDate, scrollToText }, capture) {
+      await pressByPrefix('Passport');
+      await pressByPrefix(t('detail.edit'));
       await capture('document');
-      await press(t('item.field.docKind'));
+      await pressByPrefix(t('item.field.docKind'));
       await capture('document-kind');
-      await press(t('item.docKind.passport'), 'radio');
-      await press(t('common.save'));
+      await pressByPrefix(t('item.docKind.passport'), 'radio');
+      await pressByPrefix(t('common.save'));
       await capture('saved');
-      await press(t('common.back'));
-      await press(t('common.addItem'));
-      await press(`${t('item.type.contract')} ${t('home.typePicker.contract')}`);
-      await fill(t('item.field.title'), 'Gas');
+      await pressByPrefix(t('common.back'));
+      await pressByPrefix(t('common.addItem'));
+      await pressByPrefix(`${t('item.type.contract')} ${t('home.typePicker.contract')}`);
+      await typeByPrefix(t('item.field.title'), 'Gas');
       await pickDate(t('item.field.endDate'), '2026-12-31');
-      await press(t('common.save'));
+      await pressByPrefix(t('common.save'));
       await capture('contract-date-error');
       await pickDate(t('item.field.endDate'), '2027-12-31');
-      await fill(t('item.field.noticePeriod'), '3');
+      await typeByPrefix(t('item.field.noticePeriod'), '3');
       await capture('contract-notice');
-      await reveal(t('item.field.notes'));
+      await scrollToText(t('item.field.notes'));
       await capture('contract-details');
     },
   },
   attaching: {
     parameters: { scenario: 'free', camera: 'denied' },
-    async run({ t, press, fill, chooseFiles, reveal }, capture) {
-      await press('Electricity');
-      await press(t('detail.edit'));
-      await press(t('attachments.source.photo'));
-      await reveal(t('attachments.cameraDenied.title'));
+    async run({ t, pressByPrefix, typeByPrefix, chooseFiles, scrollToText }, capture) {
+      await pressByPrefix('Electricity');
+      await pressByPrefix(t('detail.edit'));
+      await pressByPrefix(t('attachments.source.photo'));
+      await scrollToText(t('attachments.cameraDenied.title'));
       await capture('camera-denied');
       await chooseFiles(t('attachments.source.pdf'), [
         buildPdfFile('Protected.pdf', await generatePdf({ password: 'orchard' })),
@@ -133,39 +134,39 @@ export const ITEM_JOURNEYS: Record<string, Journey> = {
         buildPdfFile('Letter.pdf', 'plain text'),
         buildPdfFile('Empty.pdf', ''),
       ]);
-      await reveal(t('attachments.refusedTitle', { count: 2 }));
+      await scrollToText(t('attachments.refusedTitle', { count: 2 }));
       await capture('refused-files');
-      await press('Damaged,');
+      await pressByPrefix('Damaged,');
       await capture('damaged-pdf');
-      await press(t('common.close'));
-      await press('Protected,');
-      await fill(t('attachments.viewer.password.label'), 'orange');
-      await press(t('attachments.viewer.password.open'));
+      await pressByPrefix(t('common.close'));
+      await pressByPrefix('Protected,');
+      await typeByPrefix(t('attachments.viewer.password.label'), 'orange');
+      await pressByPrefix(t('attachments.viewer.password.open'));
       await capture('pdf-password');
     },
   },
   longest: {
     parameters: { scenario: 'longest' },
-    async run({ t, press, reveal }, capture) {
+    async run({ t, pressByPrefix, scrollToText }, capture) {
       await capture('home');
-      await press('Contract');
+      await pressByPrefix('Contract');
       await capture('contract');
-      await press(t('detail.renew.action'));
+      await pressByPrefix(t('detail.renew.action'));
       await capture('renew');
-      await press(t('detail.renew.action'));
+      await pressByPrefix(t('detail.renew.action'));
       await capture('toast');
-      await press(t('common.back'));
-      await press('Product');
-      await reveal(t('item.field.serialNumber'));
+      await pressByPrefix(t('common.back'));
+      await pressByPrefix('Product');
+      await scrollToText(t('item.field.serialNumber'));
       await capture('fields');
-      await press('Kraftfahrzeug');
+      await pressByPrefix('Kraftfahrzeug');
       await capture('viewer');
-      await press(t('common.close'));
-      await press(t('detail.edit'));
-      await reveal(t('item.field.price'));
+      await pressByPrefix(t('common.close'));
+      await pressByPrefix(t('detail.edit'));
+      await scrollToText(t('item.field.price'));
       await capture('editor');
-      await press(t('common.cancel'));
-      await press(t('common.delete'));
+      await pressByPrefix(t('common.cancel'));
+      await pressByPrefix(t('common.delete'));
       await capture('delete');
     },
   },

@@ -1,19 +1,20 @@
 import type { PreviewParameters } from '../../../dev/preview/preview-controls';
+import type { AppDriver } from '../app-driver';
 
-import type { AppDriver, Journey } from './journey';
+import type { Journey } from './journey';
 
-async function openScanner({ t, press }: AppDriver): Promise<void> {
-  await press('Electricity');
-  await press(t('detail.edit'));
-  await press(t('attachments.source.scan'));
+async function openScanner({ t, pressByPrefix }: AppDriver): Promise<void> {
+  await pressByPrefix('Electricity');
+  await pressByPrefix(t('detail.edit'));
+  await pressByPrefix(t('attachments.source.scan'));
 }
 
-function captureOpening(parameters: PreviewParameters): Journey {
+function buildOpeningJourney(parameters: PreviewParameters): Journey {
   return {
     parameters: { scenario: 'free', ...parameters },
     async run(app, capture) {
       await openScanner(app);
-      await app.reveal(app.t('common.tryAgain'));
+      await app.scrollToText(app.t('common.tryAgain'));
       await capture('opening');
     },
   };
@@ -23,21 +24,21 @@ export const SCANNER_JOURNEYS: Record<string, Journey> = {
   scanner: {
     parameters: { scenario: 'free' },
     async run(app, capture) {
-      const { t, press, reveal, updatePhone } = app;
+      const { t, pressByPrefix, scrollToText, updatePhone } = app;
       await openScanner(app);
-      await press(t('scanner.page', { number: 2 }));
+      await pressByPrefix(t('scanner.page', { number: 2 }));
       await capture('review');
-      await press(t('scanner.crop.title'));
+      await pressByPrefix(t('scanner.crop.title'));
       await capture('crop');
-      await press(t('scanner.crop.apply'));
-      await press(t('common.delete'));
+      await pressByPrefix(t('scanner.crop.apply'));
+      await pressByPrefix(t('common.delete'));
       await capture('delete-page');
-      await press(t('scanner.deletePage.confirm'));
+      await pressByPrefix(t('scanner.deletePage.confirm'));
       await updatePhone({ failure: 'storageFull' });
-      await press(t('common.done'));
-      await reveal(t('scanner.build.errorTitle'));
+      await pressByPrefix(t('common.done'));
+      await scrollToText(t('scanner.build.errorTitle'));
       await capture('build-failed');
-      await press(t('common.close'));
+      await pressByPrefix(t('common.close'));
       await capture('discard');
     },
   },
@@ -45,9 +46,9 @@ export const SCANNER_JOURNEYS: Record<string, Journey> = {
     parameters: { scenario: 'free', scanPageCount: 1 },
     async run(app, capture) {
       await openScanner(app);
-      await app.press(app.t('scanner.page', { number: 1 }));
-      await app.press(app.t('common.delete'));
-      await app.press(app.t('scanner.deletePage.confirm'));
+      await app.pressByPrefix(app.t('scanner.page', { number: 1 }));
+      await app.pressByPrefix(app.t('common.delete'));
+      await app.pressByPrefix(app.t('scanner.deletePage.confirm'));
       await capture('no-pages');
     },
   },
@@ -55,12 +56,12 @@ export const SCANNER_JOURNEYS: Record<string, Journey> = {
     parameters: { scenario: 'free', scanPageCount: 52 },
     async run(app, capture) {
       await openScanner(app);
-      await app.reveal(app.t('scanner.leftOut.title', { count: 2 }));
+      await app.scrollToText(app.t('scanner.leftOut.title', { count: 2 }));
       await capture('left-out');
-      await app.press(app.t('common.done'));
+      await app.pressByPrefix(app.t('common.done'));
       await capture('building');
     },
   },
-  'scanner-camera-denied': captureOpening({ camera: 'denied' }),
-  'scanner-unavailable': captureOpening({ scanner: 'unavailable' }),
+  'scanner-camera-denied': buildOpeningJourney({ camera: 'denied' }),
+  'scanner-unavailable': buildOpeningJourney({ scanner: 'unavailable' }),
 };
