@@ -2,7 +2,7 @@ import type { Clock } from '../src/services/clock';
 
 export const DEFAULT_NOW = '2027-01-11T08:00:00+01:00';
 
-/** Stands still until it is moved. */
+/** Changes only through `setNow` and `advance`. */
 export interface FakeClock extends Clock {
   setNow(now: Date | string): void;
   advance(durationMs: number): void;

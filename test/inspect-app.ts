@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import type { TestServices } from './test-services';
@@ -25,6 +25,10 @@ function readText(node: Element | string): string {
 
 export function countRows({ databaseFile }: TestServices, table: string): number {
   return databaseFile.inspectRows(`SELECT 1 FROM ${table}`).length;
+}
+
+export function waitForEmptyCache({ files }: TestServices): Promise<void> {
+  return waitFor(() => expect(files.listCachePaths()).toEqual([]));
 }
 
 export function listPendingBodies({ scheduler }: TestServices): string[] {

@@ -29,6 +29,14 @@ export async function performAction(action: () => unknown): Promise<void> {
   }
 }
 
+/**
+ * Awaits slow work of the test itself, such as image encoding, inside `act`. The timers of a
+ * mounted app keep firing meanwhile, and VirtualizedList sets state from one.
+ */
+export async function runInAct<Value>(task: () => Promise<Value>): Promise<Value> {
+  return await act(task);
+}
+
 /** Renders the app on a phone without waiting for its first frame. */
 export async function startApp(services: TestServices): Promise<void> {
   services.views = fakeViews;

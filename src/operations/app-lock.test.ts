@@ -1,7 +1,7 @@
 import { buildProduct } from '../../test/builders';
-import { failStatements } from '../../test/inject-faults';
+import { readStoredSettings } from '../../test/inspect-vault';
+import { failStatements } from '../../test/statement-faults';
 import { createTestVault, type TestVault } from '../../test/test-vault';
-import { readStoredSettings } from '../../test/vault-state';
 
 import { setAppLock, unlockApp } from './app-lock';
 

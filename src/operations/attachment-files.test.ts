@@ -2,9 +2,9 @@ import sharp from 'sharp';
 
 import { saveWithFiles } from '../../test/attach-files';
 import { buildProduct } from '../../test/builders';
+import { readStoredAttachments } from '../../test/inspect-vault';
 import { generateJpeg } from '../../test/node/generated-files';
 import { createTestVault, reopenVault } from '../../test/test-vault';
-import { readStoredAttachments } from '../../test/vault-state';
 
 import { ensureThumbnail, findAttachmentUri } from './attachment-files';
 import { deleteAttachment, recordPageCount, renameAttachment } from './edit-attachment';

@@ -1,8 +1,8 @@
 import { addDraftFiles, saveWithFiles } from '../../test/attach-files';
 import { buildDocument, buildProduct } from '../../test/builders';
+import { listReminderRows, readStoredAttachments, readStoredItem } from '../../test/inspect-vault';
 import { generateJpeg } from '../../test/node/generated-files';
 import { createTestVault } from '../../test/test-vault';
-import { listReminderRows, readStoredAttachments, readStoredItem } from '../../test/vault-state';
 import { findReminderItemId } from '../database/reminders';
 
 import { ensureThumbnail } from './attachment-files';

@@ -2,8 +2,8 @@ import sharp from 'sharp';
 
 import { addDraftFiles, saveWithFiles, type TestFiles } from '../../test/attach-files';
 import { buildProduct } from '../../test/builders';
-import { failStatements } from '../../test/inject-faults';
 import { generateJpeg, generatePdf } from '../../test/node/generated-files';
+import { failStatements } from '../../test/statement-faults';
 import { createTestVault } from '../../test/test-vault';
 import type { Attachment } from '../domain/attachment';
 import { StorageFullError } from '../services/file-store';

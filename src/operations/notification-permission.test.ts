@@ -1,6 +1,6 @@
 import { buildProduct } from '../../test/builders';
+import { readStoredSettings } from '../../test/inspect-vault';
 import { createTestVault } from '../../test/test-vault';
-import { readStoredSettings } from '../../test/vault-state';
 
 import { completeOnboarding, enableNotifications } from './notification-permission';
 

@@ -1,10 +1,10 @@
 import { addDraftFiles, buildDraft, saveWithFiles } from '../../test/attach-files';
 import { buildDocument, buildProduct } from '../../test/builders';
-import { failStatements } from '../../test/inject-faults';
+import { readStoredItem } from '../../test/inspect-vault';
 import { writeLibraryCopy } from '../../test/library-cache.fake';
 import { generateJpeg, generatePdf } from '../../test/node/generated-files';
+import { failStatements } from '../../test/statement-faults';
 import { createTestVault, reopenVault, type TestVault } from '../../test/test-vault';
-import { readStoredItem } from '../../test/vault-state';
 import { listDraftAttachments } from '../database/drafts';
 
 import { saveDraft } from './drafts';

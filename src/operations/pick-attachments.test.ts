@@ -1,8 +1,8 @@
 import { addDraftFiles, buildDraft, saveWithFiles } from '../../test/attach-files';
 import { buildProduct } from '../../test/builders';
+import { readStoredAttachments } from '../../test/inspect-vault';
 import { generateJpeg, generatePdf } from '../../test/node/generated-files';
 import { createTestVault } from '../../test/test-vault';
-import { readStoredAttachments } from '../../test/vault-state';
 import { listDrafts } from '../database/drafts';
 
 import { discardDraft } from './drafts';

@@ -1,5 +1,5 @@
+import { readStoredSettings } from '../../test/inspect-vault';
 import { createTestVault, reopenVault, type TestVault } from '../../test/test-vault';
-import { readStoredSettings } from '../../test/vault-state';
 import type { Entitlement } from '../services/billing';
 
 import { fetchPrice, purchasePremium, refreshEntitlement, restorePurchases } from './premium';

@@ -1,6 +1,6 @@
 import { buildContract, buildDocument, buildProduct } from '../../test/builders';
-import { DATABASE_ERROR_MESSAGE, failStatements } from '../../test/inject-faults';
 import { addUtcDays, TIME_ZONES } from '../../test/properties';
+import { DATABASE_ERROR_MESSAGE, failStatements } from '../../test/statement-faults';
 import { createTestVault } from '../../test/test-vault';
 import { setTimeZone } from '../../test/time-zone';
 import type { HomeSummary } from '../domain/home-summary';

@@ -1,8 +1,8 @@
 import { saveWithFiles } from '../../test/attach-files';
 import { buildContract, buildDocument } from '../../test/builders';
+import { listPendingTimes, readStoredAttachments, readStoredItem } from '../../test/inspect-vault';
 import { generatePdf } from '../../test/node/generated-files';
 import { createTestVault } from '../../test/test-vault';
-import { listPendingTimes, readStoredAttachments, readStoredItem } from '../../test/vault-state';
 
 import { renewItem } from './renew-item';
 

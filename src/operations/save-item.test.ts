@@ -1,10 +1,18 @@
 import { addDraftFiles, saveWithFiles } from '../../test/attach-files';
 import { buildContract, buildDocument, buildProduct } from '../../test/builders';
-import { DATABASE_ERROR_MESSAGE, failStatements, repairDatabase } from '../../test/inject-faults';
+import {
+  readStoredAttachments,
+  readStoredItem,
+  readStoredSettings,
+} from '../../test/inspect-vault';
 import { generatePdf } from '../../test/node/generated-files';
 import { addUtcDays } from '../../test/properties';
+import {
+  DATABASE_ERROR_MESSAGE,
+  failStatements,
+  repairDatabase,
+} from '../../test/statement-faults';
 import { createTestVault, type TestVault } from '../../test/test-vault';
-import { readStoredAttachments, readStoredItem, readStoredSettings } from '../../test/vault-state';
 import { listDrafts } from '../database/drafts';
 import { countItems } from '../database/items';
 import type { Item } from '../domain/item';

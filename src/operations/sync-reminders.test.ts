@@ -1,6 +1,7 @@
 import { buildContract, buildDocument, buildProduct } from '../../test/builders';
-import { failStatements, repairDatabase } from '../../test/inject-faults';
+import { listPendingTimes, listReminderStates, readStoredItem } from '../../test/inspect-vault';
 import { addUtcDays } from '../../test/properties';
+import { failStatements, repairDatabase } from '../../test/statement-faults';
 import {
   createTestVault,
   reopenVault,
@@ -8,7 +9,6 @@ import {
   type TestVaultOptions,
 } from '../../test/test-vault';
 import { setTimeZone } from '../../test/time-zone';
-import { listPendingTimes, listReminderStates, readStoredItem } from '../../test/vault-state';
 import type { PersonalDocument } from '../domain/item';
 
 import { deleteItem } from './delete-item';

@@ -1,9 +1,9 @@
 import { addDraftFiles, saveWithFiles } from '../../test/attach-files';
 import { buildDocument, buildProduct } from '../../test/builders';
 import { installFaultInjector } from '../../test/fault-injector';
+import { listPendingTimes, readStoredAttachments, readStoredItem } from '../../test/inspect-vault';
 import { generateJpeg, generatePdf } from '../../test/node/generated-files';
 import { createTestVault, reopenVault, type TestVault } from '../../test/test-vault';
-import { listPendingTimes, readStoredAttachments, readStoredItem } from '../../test/vault-state';
 import { listReferencedPaths } from '../database/attachments';
 import { listDraftAttachments } from '../database/drafts';
 import type { Attachment } from '../domain/attachment';

@@ -1,6 +1,6 @@
 import { MutationObserver } from '@tanstack/react-query';
 
-import { createDeferred } from '../../test/inject-faults';
+import { createDeferred } from '../../test/deferred';
 
 import { createQueryClient } from './query-client';
 

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import type { AuthenticationResult } from '../../src/services/device-lock';
 import { buildProduct } from '../builders';
-import { createDeferred, failStatements } from '../inject-faults';
+import { createDeferred } from '../deferred';
 import { countRows } from '../inspect-app';
 import {
   openItem,
@@ -16,6 +16,7 @@ import {
   returnToAppAfter,
   typeText,
 } from '../render-app';
+import { failStatements } from '../statement-faults';
 import type { TestServices } from '../test-services';
 
 const MINUTE_MS = 60_000;
@@ -112,7 +113,7 @@ describe('returning from the background', () => {
     expect(isLocked()).toBe(shouldLock);
   });
 
-  test('counts each absence on its own', async () => {
+  test('times each background period separately', async () => {
     const services = await launchUnlockedApp();
 
     await returnToAppAfter(services, 40_000);
@@ -121,7 +122,7 @@ describe('returning from the background', () => {
     expect(isLocked()).toBe(false);
   });
 
-  test('briefly does not lift a lock', async () => {
+  test('briefly does not unlock a locked app', async () => {
     const services = await launchUnlockedApp();
     await returnToAppAfter(services, MINUTE_MS);
 
@@ -220,7 +221,7 @@ test('hides the content in the app switcher, and shows it again without a prompt
   expect(screen.getByRole('heading', { name: 'Home' })).toBeVisible();
 });
 
-test('tells the owner that the passcode was removed, lets them in and turns off', async () => {
+test('tells the owner that the passcode was removed, unlocks and turns off', async () => {
   await launchLockedApp('unavailable');
   expect(screen.getByText(/no longer has a passcode/)).toBeVisible();
 
@@ -283,7 +284,7 @@ describe('turning it off', () => {
     expect(isLockSwitchOn()).toBe(true);
   });
 
-  test('brings back the notification titles and the app switcher preview', async () => {
+  test('restores the notification titles and the app switcher preview', async () => {
     const services = await launchLockedApp('success');
 
     await setLockSwitch(false);

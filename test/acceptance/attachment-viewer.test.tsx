@@ -4,10 +4,10 @@ import { Image } from 'expo-image';
 import { ensureThumbnail } from '../../src/operations/attachment-files';
 import { saveWithFiles, type TestFiles } from '../attach-files';
 import { buildProduct } from '../builders';
-import { failStatements, WRITE_STATEMENTS } from '../inject-faults';
 import { countRows } from '../inspect-app';
 import { generateJpeg, generatePdf } from '../node/generated-files';
 import { openItem, performAction, press, relaunchApp, renderApp, typeText } from '../render-app';
+import { failStatements, WRITE_STATEMENTS } from '../statement-faults';
 import type { TestServices } from '../test-services';
 
 /** Opens the detail of an item with `files`, whose thumbnails exist already. */
@@ -242,7 +242,7 @@ describe('thumbnails', () => {
     expect(renderJpeg).not.toHaveBeenCalled();
   });
 
-  test('are made again when they are missing', async () => {
+  test('are regenerated when they are missing', async () => {
     const services = await renderImage();
     await services.files.delete(services.files.getDocumentUri('thumbnails'));
     await relaunchApp(services);

@@ -3,8 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { MAX_ATTACHMENT_BYTES } from '../../src/domain/attachment';
 import { saveWithFiles } from '../attach-files';
 import { buildProduct } from '../builders';
+import { createDeferred } from '../deferred';
 import type { SourceFile } from '../file-picker.fake';
-import { createDeferred, failStatements, repairDatabase, WRITE_STATEMENTS } from '../inject-faults';
 import { countRows } from '../inspect-app';
 import { generateJpeg, generatePdf } from '../node/generated-files';
 import {
@@ -17,6 +17,7 @@ import {
   returnToAppAfter,
   typeText,
 } from '../render-app';
+import { failStatements, repairDatabase, WRITE_STATEMENTS } from '../statement-faults';
 import type { TestServices } from '../test-services';
 
 const DRAFT_TITLE = 'You have an unsaved draft';
@@ -84,7 +85,7 @@ describe('adding files', () => {
     expect(listAttachmentPaths(services)).toHaveLength(4);
   });
 
-  test('shows progress and holds back Save while importing', async () => {
+  test('shows progress and disables Save while importing', async () => {
     const services = await renderNewItem();
     const reading = createDeferred<Uint8Array>();
     jest.spyOn(services.files, 'readBytes').mockReturnValueOnce(reading.promise);
@@ -146,7 +147,7 @@ describe('a refused file', () => {
     expect(screen.getByText(/^There’s no room for “Receipt.jpg”/)).toBeVisible();
   });
 
-  test('does not hold back the good files picked with it', async () => {
+  test('does not block the valid files picked with it', async () => {
     const services = await renderNewItem();
 
     await attachFiles(services, 'PDF', [{ name: 'Notes.pdf', bytes: TEXT_BYTES }, invoice]);
@@ -202,7 +203,7 @@ describe('nothing changes until Save', () => {
     expect(screen.getByText('Discard your changes?')).toBeVisible();
   });
 
-  test('a cancelled picker leaves neither a question nor a draft', async () => {
+  test('a cancelled picker causes neither a confirmation nor a draft', async () => {
     const services = await renderItemWithInvoice();
     await attachFiles(services, 'PDF', []);
 

@@ -4,6 +4,8 @@ import { MAX_ATTACHMENT_BYTES } from '../../src/domain/attachment';
 import { addDraftFiles } from '../attach-files';
 import { createBackupBytes, readVaultState, restoreBytes } from '../backup-steps';
 import { buildContract, buildProduct } from '../builders';
+import { createDeferred } from '../deferred';
+import { waitForEmptyCache } from '../inspect-app';
 import {
   BACKUP_PASSWORD,
   changeByte,
@@ -12,6 +14,8 @@ import {
   readFixture,
 } from '../node/backup-reference';
 import { launchApp, openTab, press, typeText } from '../render-app';
+import { delayStatements, failStatements, repairDatabase } from '../statement-faults';
+import type { TestServices } from '../test-services';
 import { createTestVault, reopenVault, type TestVault, type TestVaultOptions } from '../test-vault';
 
 const FIXTURE = readFixture('backup-v1');
@@ -23,7 +27,7 @@ async function createFixtureVault(): Promise<TestVault> {
   return vault;
 }
 
-async function openSetting(name: RegExp, vault: TestVault): Promise<TestVault['services']> {
+async function openSetting(name: RegExp, vault: TestVault): Promise<TestServices> {
   await launchApp(vault.services);
   await openTab('Settings');
   await press(name);
@@ -40,7 +44,7 @@ async function submitNewPassword(password = BACKUP_PASSWORD, confirmation = pass
   await press('Create backup');
 }
 
-async function chooseFile({ picker }: TestVault['services'], bytes: Uint8Array) {
+async function chooseFile({ picker }: TestServices, bytes: Uint8Array) {
   picker.queue('pickBackup', [{ name: 'Old phone.vaultbk', bytes }]);
   await press('Choose a file');
 }
@@ -60,32 +64,27 @@ async function expectText(text: string | RegExp) {
   expect(await screen.findByText(text)).toBeVisible();
 }
 
-function listTitles({ databaseFile }: TestVault['services']): string[] {
+function listTitles({ databaseFile }: TestServices): string[] {
   const rows = databaseFile.inspectRows<{ title: string }>('SELECT title FROM items');
   return rows.map(({ title }) => title).sort();
 }
 
-function expectEmptyCache({ files }: TestVault['services']): Promise<void> {
-  return waitFor(() => expect(files.listCachePaths()).toEqual([]));
-}
-
-/** Holds the key derivation until the returned function is called. */
-function delayKey({ cryptography }: TestVault['services']): () => Promise<void> {
+/** Delays `deriveKey` until the returned function is called. */
+function delayKeyDerivation({ cryptography }: TestServices): () => Promise<void> {
   const { deriveKey } = cryptography;
-  let release = () => {};
-  const released = new Promise<void>((resolve) => (release = resolve));
+  const { promise, resolve } = createDeferred();
   const spy = jest.spyOn(cryptography, 'deriveKey').mockImplementation(async (...parameters) => {
-    await released;
+    await promise;
     return deriveKey(...parameters);
   });
   return () =>
     act(async () => {
-      release();
+      resolve();
       await spy.mock.results[0].value;
     });
 }
 
-test('restores items, attachments and reminders after a reinstall, with the right password only', async () => {
+test('restores items, attachments and reminders after a reinstall, with the correct password only', async () => {
   const oldVault = await createFixtureVault();
   const expectedState = await readVaultState(oldVault);
   const oldPhone = await openSetting(/^Backup/, oldVault);
@@ -111,13 +110,13 @@ test('restores items, attachments and reminders after a reinstall, with the righ
 
   await expectText('Passport');
   await waitFor(async () => expect(await services.scheduler.listScheduled()).toHaveLength(6));
-  await expectEmptyCache(services);
+  await waitForEmptyCache(services);
   screen.unmount();
   expect(await readVaultState(await reopenVault({ services }))).toEqual(expectedState);
 });
 
 describe('Backup', () => {
-  test('has nothing to offer for an empty vault', async () => {
+  test('shows the empty state for an empty vault', async () => {
     await openBackup({});
 
     await expectText('Nothing to back up yet');
@@ -178,19 +177,19 @@ describe('Backup', () => {
     await press('Discard backup');
 
     await expectText('Never');
-    await expectEmptyCache(services);
+    await waitForEmptyCache(services);
   });
 
   test.each(['Cancel', 'Back'])('stops and saves nothing on %s', async (buttonName) => {
     const services = await openBackup();
-    const releaseKey = delayKey(services);
+    const releaseKey = delayKeyDerivation(services);
     await submitNewPassword();
     await screen.findByRole('progressbar', { name: 'Encrypting your backup' });
 
     await press(buttonName);
     await releaseKey();
 
-    await expectEmptyCache(services);
+    await waitForEmptyCache(services);
     expect(screen.queryByText('Encrypting your backup')).toBeNull();
     expect(services.sharing.savedFiles).toEqual([]);
   });
@@ -286,7 +285,7 @@ describe('Restore', () => {
     const services = await openRestore(bytes);
 
     await expectText(expectedText);
-    await expectEmptyCache(services);
+    await waitForEmptyCache(services);
   });
 
   test.each([
@@ -321,15 +320,13 @@ describe('Restore', () => {
   });
 
   test('can be tried again after a failed write, without picking again', async () => {
-    const { databaseFile } = await openRestore(FIXTURE);
+    const services = await openRestore(FIXTURE);
     await submitPassword();
     await expectText('Backup opened');
-    databaseFile.beforeStatement = (sql) => {
-      if (sql === 'COMMIT') throw new Error('disk I/O error');
-    };
+    failStatements(services, /^COMMIT$/);
     await press('Restore');
     await expectText('Nothing was changed. Try again.');
-    databaseFile.beforeStatement = null;
+    repairDatabase(services);
 
     await submitPassword();
     await press('Restore');
@@ -345,21 +342,19 @@ describe('Restore', () => {
 
     await press('Back');
 
-    await expectEmptyCache(services);
+    await waitForEmptyCache(services);
   });
 
   test('stays open while the restore is being written', async () => {
-    const { databaseFile } = await openRestore(FIXTURE);
+    const services = await openRestore(FIXTURE);
     await submitPassword();
     await expectText('Backup opened');
-    let release = () => {};
-    const released = new Promise<void>((resolve) => (release = resolve));
-    databaseFile.beforeStatement = () => released;
+    const resumeStatements = delayStatements(services, /./);
     await press('Restore');
     await screen.findByRole('button', { name: 'Restore', busy: true });
 
     await press('Back');
-    release();
+    resumeStatements();
 
     await expectText('3 items restored');
   });

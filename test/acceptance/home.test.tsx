@@ -1,12 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { buildContract, buildDocument, buildProduct } from '../builders';
-import {
-  DATABASE_ERROR_MESSAGE,
-  delayStatements,
-  failStatements,
-  repairDatabase,
-} from '../inject-faults';
 import { countRows, listTexts } from '../inspect-app';
 import {
   openNewItem,
@@ -19,6 +13,12 @@ import {
   returnToAppAt,
   typeText,
 } from '../render-app';
+import {
+  DATABASE_ERROR_MESSAGE,
+  delayStatements,
+  failStatements,
+  repairDatabase,
+} from '../statement-faults';
 
 const HOME_READ_STATEMENTS = /\bkeyDates\b/;
 
@@ -41,7 +41,7 @@ const buildDuePassport = () =>
   buildDocument({ expiryDate: '2027-02-20', reminderOffsets: { expiryDate: [30, 7] } });
 
 describe('Needs attention', () => {
-  test('lists past and coming dates in date order, each with its badge', async () => {
+  test('lists past and upcoming dates in date order, each with its badge', async () => {
     await renderApp({
       items: [
         buildProduct({ title: 'Item C' }),
@@ -55,7 +55,7 @@ describe('Needs attention', () => {
     expect(screen.getByText(/3 need attention/)).toBeVisible();
   });
 
-  test('reaches from 90 days past to 60 days ahead, inclusive', async () => {
+  test('ranges from 90 days past to 60 days ahead, inclusive', async () => {
     await renderApp({
       items: [
         buildDocument({ title: 'Day -91', expiryDate: '2026-10-12' }),
@@ -103,7 +103,7 @@ describe('Needs attention', () => {
     expect(await screen.findAllByText('Expired')).toHaveLength(2);
   });
 
-  test('takes in an item that became due while the app was in the background', async () => {
+  test('adds an item that became due while the app was in the background', async () => {
     const services = await renderApp({ items: [buildDocument({ expiryDate: '2027-08-01' })] });
 
     await returnToAppAt(services, '2027-07-22T12:00:00+02:00');

@@ -3,15 +3,15 @@ import { screen } from '@testing-library/react-native';
 import type { Item } from '../../src/domain/item';
 import { saveWithFiles } from '../attach-files';
 import { buildContract, buildDocument, buildProduct } from '../builders';
+import { countRows, listAnnouncements, listPendingBodies, listTexts } from '../inspect-app';
+import { generatePdf } from '../node/generated-files';
+import { openItem, pickDate, press, renderApp, type RenderAppOptions } from '../render-app';
 import {
   failStatements,
   ITEM_READ_STATEMENTS,
   repairDatabase,
   WRITE_STATEMENTS,
-} from '../inject-faults';
-import { countRows, listAnnouncements, listPendingBodies, listTexts } from '../inspect-app';
-import { generatePdf } from '../node/generated-files';
-import { openItem, pickDate, press, renderApp, type RenderAppOptions } from '../render-app';
+} from '../statement-faults';
 import type { TestServices } from '../test-services';
 
 async function renderDetail(item: Item, options?: RenderAppOptions): Promise<TestServices> {
@@ -47,7 +47,7 @@ describe('the fields', () => {
     expect(listAnnouncements()).toContain('Copied');
   });
 
-  test('give way to an error with Try again when the read fails', async () => {
+  test('are replaced by an error with Try again when the read fails', async () => {
     const services = await renderApp({ items: [buildDocument()] });
     failStatements(services, ITEM_READ_STATEMENTS);
     await openItem('Passport');
@@ -88,7 +88,7 @@ describe('a key date', () => {
 });
 
 describe('Share', () => {
-  test('hands over the files and a summary with absolute dates', async () => {
+  test('shares the files and a summary with absolute dates', async () => {
     const { sharing } = await renderDetailWithFile();
 
     await press('Share');
@@ -156,7 +156,7 @@ describe('Delete', () => {
     expect(notifications.visible).toEqual([]);
   });
 
-  test('first names the item and what goes with it', async () => {
+  test('first names the item and what is deleted with it', async () => {
     await renderDetailWithFile();
 
     await press('Delete');

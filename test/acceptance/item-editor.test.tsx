@@ -4,13 +4,6 @@ import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 import type { Item } from '../../src/domain/item';
 import { buildContract, buildDocument, buildProduct } from '../builders';
 import {
-  delayStatements,
-  failStatements,
-  ITEM_READ_STATEMENTS,
-  repairDatabase,
-  WRITE_STATEMENTS,
-} from '../inject-faults';
-import {
   countRows,
   listAnnouncements,
   listPendingBodies,
@@ -28,6 +21,13 @@ import {
   typeFields,
   typeText,
 } from '../render-app';
+import {
+  delayStatements,
+  failStatements,
+  ITEM_READ_STATEMENTS,
+  repairDatabase,
+  WRITE_STATEMENTS,
+} from '../statement-faults';
 import type { TestServices } from '../test-services';
 import { setTimeZone } from '../time-zone';
 
@@ -483,7 +483,7 @@ describe('Cancel', () => {
     expect(screen.getByRole('heading', { name: item.title })).toBeVisible();
   });
 
-  test('closes without a question when a change has been undone', async () => {
+  test('closes without a confirmation when a change has been undone', async () => {
     await renderNewItem('Contract');
     await pickDate('End date', '2027-12-31');
     await press('Clear End date');
@@ -514,7 +514,7 @@ describe('Cancel', () => {
     expect(screen.getByRole('heading', { name: 'Passport' })).toBeVisible();
   });
 
-  test('asks on the system’s own way back too: the back button or a swipe', async () => {
+  test('asks on system back navigation too: the back button or a swipe', async () => {
     await renderNewItem('Product');
     const swipeEvent = { nativeEvent: { dismissCount: 1 } };
 

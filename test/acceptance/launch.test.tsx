@@ -2,12 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import { saveWithFiles } from '../attach-files';
 import { buildProduct } from '../builders';
-import {
-  delayStatements,
-  failStatements,
-  repairDatabase,
-  WRITE_STATEMENTS,
-} from '../inject-faults';
 import { generatePdf } from '../node/generated-files';
 import {
   openNewItem,
@@ -18,6 +12,12 @@ import {
   startApp,
   type RenderAppOptions,
 } from '../render-app';
+import {
+  delayStatements,
+  failStatements,
+  repairDatabase,
+  WRITE_STATEMENTS,
+} from '../statement-faults';
 import { createTestVault } from '../test-vault';
 import { fakeViews } from '../views.fake';
 

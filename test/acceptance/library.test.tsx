@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import type { Item } from '../../src/domain/item';
 import { buildContract, buildDocument, buildProduct } from '../builders';
-import { failStatements, ITEM_READ_STATEMENTS, repairDatabase } from '../inject-faults';
 import { listRenderedNames, listTexts } from '../inspect-app';
 import { openItem, openNewItem, openTab, press, renderApp, typeText } from '../render-app';
+import { failStatements, ITEM_READ_STATEMENTS, repairDatabase } from '../statement-faults';
 
 const ITEMS = [
   buildProduct({ brand: 'Bosch', model: 'Serie 6', store: 'Müller', serialNumber: 'WAU-004417' }),

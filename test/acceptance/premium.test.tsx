@@ -5,7 +5,7 @@ import { stageBackup } from '../../src/operations/backup/stage-backup';
 import { saveDraft } from '../../src/operations/drafts';
 import { buildDraft } from '../attach-files';
 import { buildDocument } from '../builders';
-import { createDeferred } from '../inject-faults';
+import { createDeferred } from '../deferred';
 import { countRows } from '../inspect-app';
 import { writeLibraryCopy } from '../library-cache.fake';
 import {
@@ -79,7 +79,7 @@ describe('the free limit', () => {
     expect(screen.getByText(PAYWALL_TITLE)).toBeVisible();
   });
 
-  test('lifts as soon as an item is deleted', async () => {
+  test('stops applying as soon as an item is deleted', async () => {
     await renderApp({ items: buildItems(5) });
     await openItem('Item 1');
     await press('Delete');
@@ -108,7 +108,7 @@ describe('the free limit', () => {
 });
 
 describe('the Paywall', () => {
-  test('holds back Buy while the price is loading', async () => {
+  test('disables Buy while the price is loading', async () => {
     const { billing } = await renderApp({ items: buildItems(5) });
     const offer = createDeferred<string>();
     billing.getOffer = () => offer.promise;
@@ -254,7 +254,7 @@ describe('the plan in Settings', () => {
     expect(billing.calls).toContain('openSubscriptionManagement');
   });
 
-  test('drops "no active subscription" once Premium has been bought', async () => {
+  test('removes "no active subscription" once Premium has been bought', async () => {
     await renderApp();
     await openTab('Settings');
     await press('Restore purchases');

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import type { PersonalDocument } from '../../src/domain/item';
 import { deleteItem } from '../../src/operations/delete-item';
 import { buildDocument } from '../builders';
-import { createDeferred } from '../inject-faults';
+import { createDeferred } from '../deferred';
 import { listPendingBodies, listTexts } from '../inspect-app';
 import {
   openItem,
@@ -74,7 +74,7 @@ describe('scheduling', () => {
     expect(listPendingBodies(services)).toEqual(['Warranty ends in 7 days, on 20 February']);
   });
 
-  test('replaces the old reminders and brings back a late offset when the date moves', async () => {
+  test('replaces the old reminders and re-enables a late offset when the date moves', async () => {
     const services = await renderApp({
       items: [buildPassport({ reminderOffsets: { expiryDate: [60, 7] } })],
     });

@@ -4,13 +4,20 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { SLOT_WIDTH } from '../../src/features/scanner/strip-layout';
 import { StorageFullError } from '../../src/services/file-store';
+import { createDeferred } from '../deferred';
+import { waitForEmptyCache } from '../inspect-app';
 import { generateJpeg } from '../node/generated-files';
 import { generateMarkedPage } from '../node/page-images';
-import { press, renderApp, returnToAppAt, typeText } from '../render-app';
+import { press, renderApp, returnToAppAt, runInAct, typeText } from '../render-app';
 import { readAttachedPages } from '../scan-pages';
 import type { TestServices } from '../test-services';
 
+let markedPage: Uint8Array;
 let services: TestServices;
+
+beforeAll(async () => {
+  markedPage = await generateMarkedPage();
+});
 
 beforeEach(async () => {
   services = await renderApp();
@@ -19,7 +26,7 @@ beforeEach(async () => {
 });
 
 function generatePages(colors: string[]): Promise<Uint8Array[]> {
-  return Promise.all(colors.map((color) => generateJpeg({ color })));
+  return runInAct(() => Promise.all(colors.map((color) => generateJpeg({ color }))));
 }
 
 /** Sends the event with which the native stack reports the end of a transition. */
@@ -43,7 +50,11 @@ async function scanColors(colors = ['red', 'green', 'blue']): Promise<void> {
   await scanPages(await generatePages(colors));
 }
 
-async function performAction(label: string, actionName: string, repeatCount = 1): Promise<void> {
+async function fireAccessibilityAction(
+  label: string,
+  actionName: string,
+  repeatCount = 1,
+): Promise<void> {
   for (let index = 0; index < repeatCount; index += 1) {
     const element = screen.getByLabelText(label);
     await act(async () =>
@@ -54,7 +65,7 @@ async function performAction(label: string, actionName: string, repeatCount = 1)
 
 async function cropToTopHalf(): Promise<void> {
   await press('Crop');
-  await performAction('Bottom edge', 'increment', 10);
+  await fireAccessibilityAction('Bottom edge', 'increment', 10);
   await press('Apply');
 }
 
@@ -65,15 +76,11 @@ function waitForEditor(): Promise<unknown> {
 async function finishScan() {
   await press('Done');
   await waitForEditor();
-  return readAttachedPages(services);
+  return runInAct(() => readAttachedPages(services));
 }
 
 async function finishScanAndListColors(): Promise<string[]> {
   return (await finishScan()).map(({ quadrantColors }) => quadrantColors[0]);
-}
-
-function waitForEmptyCache(): Promise<void> {
-  return waitFor(() => expect(services.files.listCachePaths()).toEqual([]));
 }
 
 test('saves three scanned pages as one PDF that opens in the viewer', async () => {
@@ -92,7 +99,7 @@ describe('edits', () => {
   test('reorders the PDF by an accessibility action', async () => {
     await scanColors();
 
-    await performAction('Page 3', 'moveEarlier');
+    await fireAccessibilityAction('Page 3', 'moveEarlier');
 
     expect(await finishScanAndListColors()).toEqual(['red', 'blue', 'green']);
   });
@@ -132,7 +139,7 @@ describe('edits', () => {
   });
 
   test('rotates only the selected page in the PDF', async () => {
-    await scanPages([await generateMarkedPage(), await generateMarkedPage()]);
+    await scanPages([markedPage, markedPage]);
 
     await press('Rotate');
 
@@ -143,7 +150,7 @@ describe('edits', () => {
   });
 
   test('crops the page in the PDF', async () => {
-    await scanPages([await generateMarkedPage()]);
+    await scanPages([markedPage]);
 
     await cropToTopHalf();
 
@@ -153,7 +160,7 @@ describe('edits', () => {
   });
 
   test('keeps the cropped part of the paper through a rotation', async () => {
-    await scanPages([await generateMarkedPage()]);
+    await scanPages([markedPage]);
 
     await cropToTopHalf();
     await press('Rotate');
@@ -164,7 +171,7 @@ describe('edits', () => {
   });
 
   test('widens an applied crop again', async () => {
-    await scanPages([await generateMarkedPage()]);
+    await scanPages([markedPage]);
     await cropToTopHalf();
 
     await press('Crop');
@@ -175,10 +182,10 @@ describe('edits', () => {
   });
 
   test('drops an unapplied crop on going back', async () => {
-    await scanPages([await generateMarkedPage()]);
+    await scanPages([markedPage]);
 
     await press('Crop');
-    await performAction('Left edge', 'increment');
+    await fireAccessibilityAction('Left edge', 'increment');
     await press('Back');
 
     expect(await finishScan()).toMatchObject([{ width: 200, height: 400 }]);
@@ -201,7 +208,7 @@ describe('edits', () => {
     await press('Delete page');
 
     expect(await screen.findByText('No pages yet')).toBeVisible();
-    await waitForEmptyCache();
+    await waitForEmptyCache(services);
   });
 });
 
@@ -264,7 +271,7 @@ describe('opening and leaving', () => {
     await press('Discard');
 
     await waitForEditor();
-    await waitForEmptyCache();
+    await waitForEmptyCache(services);
     expect(services.files.listDocumentPaths()).toEqual([]);
   });
 
@@ -273,18 +280,17 @@ describe('opening and leaving', () => {
 
     await finishScan();
 
-    await waitForEmptyCache();
+    await waitForEmptyCache(services);
   });
 });
 
 describe('building the PDF', () => {
-  /** Holds the printer until the returned function is called. */
-  function pausePrinter(): () => void {
+  /** Delays `printImages` until the returned function is called. */
+  function delayPrinter(): () => void {
     const { printImages } = services.printer;
-    let resume = () => {};
-    const resumed = new Promise<void>((resolve) => (resume = resolve));
-    services.printer.printImages = (images) => resumed.then(() => printImages(images));
-    return resume;
+    const { promise, resolve } = createDeferred();
+    services.printer.printImages = (images) => promise.then(() => printImages(images));
+    return resolve;
   }
 
   test('attaches one PDF after a double tap on Done', async () => {
@@ -297,13 +303,13 @@ describe('building the PDF', () => {
     });
 
     await waitForEditor();
-    await waitForEmptyCache();
+    await waitForEmptyCache(services);
     expect(services.files.listDocumentPaths()).toHaveLength(1);
   });
 
   test.each(['Cancel', 'Close'])('returns to the review on %s during the build', async (name) => {
     await scanColors();
-    const resumePrinter = pausePrinter();
+    const resumePrinter = delayPrinter();
     await press('Done');
     await screen.findByText('Putting the pages together');
 

@@ -5,7 +5,6 @@ import { de } from '../../src/i18n/de/catalog';
 import { en } from '../../src/i18n/en/catalog';
 import { saveWithFiles } from '../attach-files';
 import { buildContract, buildDocument, buildProduct } from '../builders';
-import { failStatements, WRITE_STATEMENTS } from '../inject-faults';
 import { listAnnouncements, listPendingBodies, listTexts } from '../inspect-app';
 import { generatePdf } from '../node/generated-files';
 import {
@@ -19,6 +18,7 @@ import {
   returnToAppAfter,
   type RenderAppOptions,
 } from '../render-app';
+import { failStatements, WRITE_STATEMENTS } from '../statement-faults';
 import type { TestServices } from '../test-services';
 
 const PRODUCT = buildProduct({ reminderOffsets: { warrantyEnd: [30, 7] } });
@@ -143,7 +143,7 @@ describe('reminders', () => {
     expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName('30 days');
   });
 
-  test('the default offsets leave existing items alone', async () => {
+  test('the default offsets do not change existing items', async () => {
     const services = await renderSettings();
 
     await press('7 days', 'checkbox');

@@ -26,7 +26,7 @@ export interface ModelBackup {
 export interface Model {
   entries: Map<string, ModelItem>;
   reminderHour: number;
-  /** The reminders that are still owed, by their key. */
+  /** The reminders that are still to be delivered, by their key. */
   openReminders: Map<string, ModelReminder>;
   deliveredKeys: Set<string>;
   backup: ModelBackup | null;
@@ -99,7 +99,7 @@ export function putEntry(model: Model, entry: ModelItem, now: Date): void {
   }
 }
 
-/** Forgets the deliveries too, since nothing of a deleted item may stay on the phone. */
+/** Removes the deliveries too, since nothing of a deleted item may stay on the phone. */
 export function removeEntry(model: Model, itemId: string): void {
   model.entries.delete(itemId);
   for (const keys of [model.openReminders, model.deliveredKeys]) {

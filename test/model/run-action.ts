@@ -30,7 +30,11 @@ function getNow({ services }: Simulation): Date {
   return services.clock.getNow();
 }
 
-async function save(simulation: Simulation, entry: ModelItem, removesFile = false): Promise<void> {
+async function simulateSave(
+  simulation: Simulation,
+  entry: ModelItem,
+  removesFile = false,
+): Promise<void> {
   const { vault, model } = simulation;
   const { item, files, draftFiles } = entry;
   const removedCount = removesFile && files.length > 0 ? 1 : 0;
@@ -45,13 +49,13 @@ async function save(simulation: Simulation, entry: ModelItem, removesFile = fals
   putEntry(model, { item, files: savedFiles, draftFiles: [] }, getNow(simulation));
 }
 
-function add(simulation: Simulation, type: Item['type'], terms: Terms): Promise<void> {
+function simulateAdd(simulation: Simulation, type: Item['type'], terms: Terms): Promise<void> {
   const id = createId(simulation.vault);
   const item = buildItem({ id, type, title: `Item ${id}` }, terms, getLocalDay(getNow(simulation)));
-  return save(simulation, { item, files: [], draftFiles: [] });
+  return simulateSave(simulation, { item, files: [], draftFiles: [] });
 }
 
-function edit(
+function simulateEdit(
   simulation: Simulation,
   entry: ModelItem,
   action: ActionNamed<'edit'>,
@@ -61,7 +65,7 @@ function edit(
   const item = action.terms
     ? buildItem({ id, type, title }, action.terms, getLocalDay(getNow(simulation)))
     : { ...entry.item, title };
-  return save(simulation, { ...entry, item }, action.removesFile);
+  return simulateSave(simulation, { ...entry, item }, action.removesFile);
 }
 
 function toggleOffset(item: Item, toggledDays: number): Item {
@@ -72,7 +76,7 @@ function toggleOffset(item: Item, toggledDays: number): Item {
   return { ...item, reminderOffsets: Object.fromEntries(toggledEntries) };
 }
 
-async function attach(
+async function simulateAttach(
   simulation: Simulation,
   entry: ModelItem,
   { source, isSaved }: ActionNamed<'attach'>,
@@ -91,11 +95,15 @@ async function attach(
   }
   const draftEntry = { ...entry, draftFiles: [...entry.draftFiles, text] };
   model.entries.set(entry.item.id, draftEntry);
-  if (isSaved) await save(simulation, draftEntry);
+  if (isSaved) await simulateSave(simulation, draftEntry);
   return isSaved;
 }
 
-async function renew(simulation: Simulation, entry: ModelItem, dayCount: number): Promise<boolean> {
+async function simulateRenew(
+  simulation: Simulation,
+  entry: ModelItem,
+  dayCount: number,
+): Promise<boolean> {
   const { item } = entry;
   if (item.type === 'product') return false;
   const fromDate = (item.type === 'document' ? item.expiryDate : item.endDate) ?? '';
@@ -112,7 +120,7 @@ async function renew(simulation: Simulation, entry: ModelItem, dayCount: number)
   return true;
 }
 
-export async function relaunch(simulation: Simulation): Promise<void> {
+export async function simulateRelaunch(simulation: Simulation): Promise<void> {
   simulation.vault = await openVault(simulation.services);
   simulation.model.mayHaveOrphans = false;
   await syncReminders(simulation.vault, { rescheduleAll: true });
@@ -125,15 +133,18 @@ async function runItemAction(simulation: Simulation, action: ItemAction): Promis
 
   switch (action.name) {
     case 'edit':
-      await edit(simulation, entry, action);
+      await simulateEdit(simulation, entry, action);
       return true;
     case 'toggleOffset':
-      await save(simulation, { ...entry, item: toggleOffset(entry.item, action.offsetDays) });
+      await simulateSave(simulation, {
+        ...entry,
+        item: toggleOffset(entry.item, action.offsetDays),
+      });
       return true;
     case 'attach':
-      return attach(simulation, entry, action);
+      return simulateAttach(simulation, entry, action);
     case 'renew':
-      return renew(simulation, entry, action.dayCount);
+      return simulateRenew(simulation, entry, action.dayCount);
     case 'delete':
       await deleteItem(vault, entry.item.id);
       removeEntry(model, entry.item.id);
@@ -149,11 +160,11 @@ export async function runAction(simulation: Simulation, action: Action): Promise
   const { model, services, vault } = simulation;
   switch (action.name) {
     case 'add':
-      await add(simulation, action.type, action.terms);
+      await simulateAdd(simulation, action.type, action.terms);
       return true;
     case 'addBeyondLimit':
       for (let index = 0; index < BEYOND_LIMIT_ITEM_COUNT; index += 1) {
-        await add(simulation, 'contract', {
+        await simulateAdd(simulation, 'contract', {
           dayCount: 63 + index,
           offsets: [...OFFSET_DAYS],
           noticeDayCount: 1,
@@ -175,7 +186,7 @@ export async function runAction(simulation: Simulation, action: Action): Promise
       restoreEntries(model, model.backup, action.mode, getNow(simulation));
       return true;
     case 'relaunch':
-      await relaunch(simulation);
+      await simulateRelaunch(simulation);
       return true;
     case 'foreground':
       await syncReminders(vault);
@@ -187,7 +198,7 @@ export async function runAction(simulation: Simulation, action: Action): Promise
     case 'advanceClock':
       if (action.isForceStopped) services.scheduler.loseAlarms();
       services.clock.advance(action.minuteCount * 60_000);
-      if (action.isForceStopped) await relaunch(simulation);
+      if (action.isForceStopped) await simulateRelaunch(simulation);
       return action.isForceStopped;
     case 'setTimeZone':
       setTimeZone(action.timeZone);

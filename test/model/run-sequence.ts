@@ -4,7 +4,7 @@ import { setTimeZone } from '../time-zone';
 
 import { checkReminders } from './check-reminders';
 import { checkStorage } from './check-storage';
-import { relaunch, runAction } from './run-action';
+import { runAction, simulateRelaunch } from './run-action';
 import { createSimulation, type Simulation } from './simulation';
 import type { Step } from './steps';
 
@@ -23,7 +23,7 @@ async function runStep(simulation: Simulation, { action, fault }: Step): Promise
   const isLaunch = action.name === 'relaunch' || action.name === 'advanceClock';
   const hasCrashed =
     hasStorageFailed && (fault?.isPersistent || (isLaunch && result.status === 'rejected'));
-  if (hasCrashed) await relaunch(simulation);
+  if (hasCrashed) await simulateRelaunch(simulation);
 
   if (hasFailed && !hasCrashed) {
     checkReminders(simulation, 'uncertain');

@@ -12,7 +12,7 @@ import { toUint8Array } from './node-byte-codec';
 const DEFAULT_FREE_BYTES = 64 * 1024 ** 3;
 
 export interface NodeFileStore extends FileStore {
-  /** Writes use it up and deletions do not return it. A larger write stops part of the way. */
+  /** Writes decrease it and deletions do not increase it. A larger write is partial. */
   freeBytes: number;
   /** Returns the sorted relative paths of all files in the persistent directory. */
   listDocumentPaths(): string[];

@@ -1,3 +1,4 @@
+import { createDeferred } from './deferred';
 import type { TestServices } from './test-services';
 
 /** Exception text, which must never reach the screen. */
@@ -14,17 +15,6 @@ export function failStatements({ databaseFile }: TestServices, pattern: RegExp):
 
 export function repairDatabase({ databaseFile }: TestServices): void {
   databaseFile.beforeStatement = null;
-}
-
-export interface Deferred<Value> {
-  promise: Promise<Value>;
-  resolve(value: Value): void;
-}
-
-export function createDeferred<Value = void>(): Deferred<Value> {
-  let resolve!: Deferred<Value>['resolve'];
-  const promise = new Promise<Value>((resolvePromise) => (resolve = resolvePromise));
-  return { promise, resolve };
 }
 
 /** Delays the statements that match `pattern` until the returned function is called. */
