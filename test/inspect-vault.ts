@@ -33,3 +33,7 @@ export function listReminderStates(vault: TestVault): Reminder['state'][] {
 export function listPendingTimes({ services }: TestVault): string[] {
   return services.scheduler.getPending().map(({ fireAt }) => fireAt.toISOString());
 }
+
+export function listPendingTitles({ services }: Pick<TestVault, 'services'>): string[] {
+  return services.scheduler.getPending().map(({ title }) => title);
+}

@@ -55,9 +55,9 @@ async function captureVariant(
 /** Arguments name the variants and journeys to capture. */
 async function captureScreenshots(filters: string[]): Promise<void> {
   const preview = await startPreview();
-  await Promise.all(
-    selectEntries(VARIANTS, filters).map((variant) => captureVariant(preview, variant, filters)),
-  );
+  for (const variant of selectEntries(VARIANTS, filters)) {
+    await captureVariant(preview, variant, filters);
+  }
   await preview.close();
 }
 

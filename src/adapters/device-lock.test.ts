@@ -51,5 +51,7 @@ test.each([
 test('asks Android for the protection anew each time, for a recreated Activity', async () => {
   jest.clearAllMocks();
   await deviceLock.setAppSwitcherProtection(true);
-  expect(ScreenCapture.allowScreenCaptureAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+  expect(ScreenCapture.allowScreenCaptureAsync).toHaveBeenCalledTimes(
+    Platform.OS === 'android' ? 1 : 0,
+  );
 });

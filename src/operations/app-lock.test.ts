@@ -1,5 +1,5 @@
 import { buildProduct } from '../../test/builders';
-import { readStoredSettings } from '../../test/inspect-vault';
+import { listPendingTitles, readStoredSettings } from '../../test/inspect-vault';
 import { failStatements } from '../../test/statement-faults';
 import { createTestVault, type TestVault } from '../../test/test-vault';
 
@@ -9,10 +9,6 @@ const items = [buildProduct({ reminderOffsets: { warrantyEnd: [30, 7] } })];
 
 async function isLockEnabled(vault: TestVault): Promise<boolean> {
   return (await readStoredSettings(vault)).appLockEnabled;
-}
-
-function listPendingTitles({ services }: TestVault): string[] {
-  return services.scheduler.getPending().map(({ title }) => title);
 }
 
 it.each([

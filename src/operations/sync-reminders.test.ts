@@ -1,5 +1,10 @@
 import { buildContract, buildDocument, buildProduct } from '../../test/builders';
-import { listPendingTimes, listReminderStates, readStoredItem } from '../../test/inspect-vault';
+import {
+  listPendingTitles,
+  listPendingTimes,
+  listReminderStates,
+  readStoredItem,
+} from '../../test/inspect-vault';
 import { addUtcDays } from '../../test/properties';
 import { failStatements, repairDatabase } from '../../test/statement-faults';
 import {
@@ -313,10 +318,6 @@ describe('more than 60 reminders', () => {
         reminderOffsets: { expiryDate: [7] },
       }),
     );
-  }
-
-  function listPendingTitles({ services }: TestVault): string[] {
-    return services.scheduler.getPending().map(({ title }) => title);
   }
 
   it('schedules the soonest 60, and one notification that is due with the 61st', async () => {

@@ -5,6 +5,7 @@ import type { AuthenticationResult } from '../../src/services/device-lock';
 import { buildProduct } from '../builders';
 import { createDeferred } from '../deferred';
 import { countRows } from '../inspect-app';
+import { listPendingTitles } from '../inspect-vault';
 import {
   openItem,
   openNewItem,
@@ -56,10 +57,6 @@ function isLockSwitchOn(): boolean {
 async function setLockSwitch(isEnabled: boolean): Promise<void> {
   await openTab('Settings');
   await performAction(() => fireEvent(screen.getByLabelText('App lock'), 'valueChange', isEnabled));
-}
-
-function listPendingTitles({ scheduler }: TestServices): string[] {
-  return scheduler.getPending().map(({ title }) => title);
 }
 
 test('is off by default', async () => {
@@ -270,7 +267,7 @@ describe('turning it on', () => {
 
     await setLockSwitch(true);
 
-    expect(listPendingTitles(services)).toEqual(['A date is coming up']);
+    expect(listPendingTitles({ services })).toEqual(['A date is coming up']);
     expect(services.notifications.visible).toEqual([]);
   });
 });
@@ -289,7 +286,7 @@ describe('turning it off', () => {
 
     await setLockSwitch(false);
 
-    expect(listPendingTitles(services)).toEqual([PRODUCT.title, PRODUCT.title]);
+    expect(listPendingTitles({ services })).toEqual([PRODUCT.title, PRODUCT.title]);
     expect(services.deviceLock.isAppSwitcherProtected).toBe(false);
   });
 });

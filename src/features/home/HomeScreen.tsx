@@ -89,6 +89,7 @@ export function HomeScreen(): ReactNode {
       >
         {({ nextUp }) => (
           <Section isProminent title={t('home.needsAttention')}>
+            {/* The list draws the rows; the empty view keeps the gap above them. */}
             {attentionCount === 0 ? <NothingDueCard nextUp={nextUp} /> : <View />}
           </Section>
         )}

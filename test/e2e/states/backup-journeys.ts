@@ -22,8 +22,11 @@ export const BACKUP_JOURNEYS: Record<string, Journey> = {
       await updatePhone({ failure: 'storageFull' });
       await submitNewPassword(app);
       await capture('storage-full');
-      await updatePhone({ failure: 'none' });
+      await updatePhone({ failure: 'readsHang' });
       await submitNewPassword(app);
+      await scrollToText(t('backup.encrypting'));
+      await capture('encrypting');
+      await updatePhone({ failure: 'none' });
       await scrollToText(t('backup.unsaved.title'));
       await capture('unsaved');
       await pressByPrefix(t('common.back'));
