@@ -4,7 +4,7 @@ import { LIST_JOURNEYS } from './list-journeys';
 import { SCANNER_JOURNEYS } from './scanner-journeys';
 import { SETTINGS_JOURNEYS } from './settings-journeys';
 
-/** Every screen and state, for the screenshots and the accessibility check. */
+/** The states that the screenshots and the accessibility check cover. */
 export const JOURNEYS = {
   ...LIST_JOURNEYS,
   ...ITEM_JOURNEYS,
