@@ -6,15 +6,11 @@ import {
   SaveFormat,
 } from 'expo-image-manipulator';
 
+import type { Size } from '../domain/size';
 import { StorageFullError } from '../services/file-store';
 import type { CropRegion, ImageFile, ImageProcessor } from '../services/image-processor';
 
 import { mapStorageErrors } from './storage-errors';
-
-interface Size {
-  width: number;
-  height: number;
-}
 
 async function measureImage(context: ImageManipulatorContext): Promise<Size> {
   const image = await context.renderAsync();

@@ -4,12 +4,13 @@ import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
+import type { Size } from '../domain/size';
 import type { ImageFile } from '../services/image-processor';
 import type { PdfPrinter } from '../services/pdf-printer';
 
 import { fileStore } from './file-store';
 import { PRINT_DIRECTORY_NAME } from './library-copies';
-import { buildScanHtml, choosePageSize, type InlineImage, type Size } from './scan-html';
+import { buildScanHtml, choosePageSize, type InlineImage } from './scan-html';
 import { mapStorageErrors } from './storage-errors';
 
 /**

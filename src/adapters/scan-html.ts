@@ -1,7 +1,4 @@
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '../domain/size';
 
 export interface InlineImage extends Size {
   jpegBase64: string;

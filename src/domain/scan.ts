@@ -1,4 +1,5 @@
 import { MAX_ATTACHMENT_BYTES } from './attachment';
+import type { Size } from './size';
 
 export const MAX_SCAN_PAGES = 50;
 
@@ -10,11 +11,6 @@ export const MIN_PAGE_PIXELS = 500_000;
 const MAX_SCAN_PIXELS = 140_000_000;
 /** A JPEG's size falls more slowly than its pixel count, so a retry aims below the limit. */
 const RETRY_TARGET_BYTES = MAX_ATTACHMENT_BYTES * 0.85;
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 /** Returns the pixel count that each page may have in the first attempt at the PDF. */
 export function choosePagePixels(pageCount: number): number {

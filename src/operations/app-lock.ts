@@ -1,14 +1,11 @@
-import { getLocalization } from '../i18n/localization';
 import type { AuthenticationResult } from '../services/device-lock';
 
 import { updateSettings } from './update-settings';
-import { readLocalization, type Vault } from './vault';
+import { readLocalization, resolveLocalization, type Vault } from './vault';
 
 async function authenticate(vault: Vault): Promise<AuthenticationResult> {
   // A failed read of the language must not lock the owner out.
-  const { t } = await readLocalization(vault).catch(() =>
-    getLocalization('system', vault.services.device.getLocale().languageTags),
-  );
+  const { t } = await readLocalization(vault).catch(() => resolveLocalization(vault, 'system'));
   return vault.services.deviceLock.authenticate(t('lock.prompt'));
 }
 

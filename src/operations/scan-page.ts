@@ -1,4 +1,4 @@
-import type { Size } from '../domain/scan';
+import type { Size } from '../domain/size';
 import type { CropRegion, ImageFile, Rotation } from '../services/image-processor';
 
 export const FULL_CROP: CropRegion = { left: 0, top: 0, width: 1, height: 1 };

@@ -8,7 +8,6 @@ import { readSettings } from '../database/settings';
 import { toCalendarDate } from '../domain/calendar-date';
 import type { Reminder } from '../domain/reminder';
 import { planSync, type SyncPlan } from '../domain/sync-plan';
-import { getLocalization } from '../i18n/localization';
 import type { Scheduler } from '../services/scheduler';
 
 import {
@@ -17,14 +16,15 @@ import {
   type SchedulerCall,
   type SyncState,
 } from './scheduler-calls';
-import type { Vault } from './vault';
+import { resolveLocalization, type Vault } from './vault';
 
 interface SyncOptions {
   /** Schedules listed notifications again too: Android keeps its list when it loses its alarms. */
   rescheduleAll?: boolean;
 }
 
-async function readSyncState({ database, services }: Vault): Promise<SyncState> {
+async function readSyncState(vault: Vault): Promise<SyncState> {
+  const { database, services } = vault;
   const isPermitted = (await services.notifications.getPermission()) === 'granted';
   const pending = await services.scheduler.listScheduled();
   const now = services.clock.getNow();
@@ -35,7 +35,7 @@ async function readSyncState({ database, services }: Vault): Promise<SyncState> 
     const reminders = await listRemindersToSync(connection, toCalendarDate(now));
     return {
       now,
-      localization: getLocalization(language, services.device.getLocale().languageTags),
+      localization: resolveLocalization(vault, language),
       isPermitted,
       pendingById,
       plan: planSync(reminders, { now, reminderHour, pendingIds: new Set(pendingById.keys()) }),

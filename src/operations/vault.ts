@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import { readSettings } from '../database/settings';
 import type { VaultDatabase } from '../database/vault-database';
 import type { SerialQueue } from '../domain/serial-queue';
+import type { LanguageSetting } from '../domain/settings';
 import { getLocalization, type Localization } from '../i18n/localization';
 import type { Services } from '../services/services';
 
@@ -22,9 +23,13 @@ export function createId({ services }: Vault): string {
   return createUuid({ random: services.cryptography.getRandomBytes(16) });
 }
 
-export async function readLocalization({ database, services }: Vault): Promise<Localization> {
-  const { language } = await database.read(readSettings);
+export function resolveLocalization({ services }: Vault, language: LanguageSetting): Localization {
   return getLocalization(language, services.device.getLocale().languageTags);
+}
+
+export async function readLocalization(vault: Vault): Promise<Localization> {
+  const { language } = await vault.database.read(readSettings);
+  return resolveLocalization(vault, language);
 }
 
 /** Wraps every call that shows a system view, during which the app lock waits longer. */

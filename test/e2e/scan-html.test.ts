@@ -5,12 +5,8 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import type { Browser, Page } from 'playwright-core';
 import sharp from 'sharp';
 
-import {
-  buildScanHtml,
-  choosePageSize,
-  type InlineImage,
-  type Size,
-} from '../../src/adapters/scan-html';
+import { buildScanHtml, choosePageSize, type InlineImage } from '../../src/adapters/scan-html';
+import type { Size } from '../../src/domain/size';
 
 import { launchChromium } from './chromium';
 

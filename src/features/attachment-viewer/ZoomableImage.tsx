@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import type { Size } from '../../domain/size';
 import { layoutStyles } from '../../ui/layout';
 
-import { clampZoom, NO_ZOOM, zoomAround, type Size } from './zoom';
+import { clampZoom, NO_ZOOM, zoomAround } from './zoom';
 
 const DOUBLE_TAP_SCALE = 3;
 const UNKNOWN_SIZE: Size = { width: 1, height: 1 };

@@ -1,7 +1,4 @@
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '../../domain/size';
 
 /** Offsets are measured from the centre of the viewport. */
 export interface Zoom {

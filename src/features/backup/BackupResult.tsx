@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLocalization } from '../../i18n/LocalizationProvider';
+import { joinParts } from '../../i18n/item-text';
 import type { CreatedBackup, MissingFile } from '../../operations/backup/create-backup';
 import type { Mutation } from '../../queries/vault-hooks';
 import { useServices } from '../../services/services-context';
@@ -68,7 +69,7 @@ export function BackupResult({ backup, saving }: BackupResultProps): ReactNode {
         icon={isSaved ? 'checkmark-circle' : 'lock-closed'}
         tone={isSaved ? 'success' : 'warning'}
         title={title}
-        subtitle={`${backup.fileName} · ${formatSize(backup.sizeBytes)}`}
+        subtitle={joinParts([backup.fileName, formatSize(backup.sizeBytes)])}
       />
       <BackupCounts content={backup} />
       <MissingFilesNotice files={backup.missingFiles} />

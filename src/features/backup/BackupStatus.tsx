@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useLocalization } from '../../i18n/LocalizationProvider';
+import { joinParts } from '../../i18n/item-text';
 import type { BackupProgress } from '../../operations/backup/write-body';
 import type { VaultContents } from '../../queries/backup';
 import { useSettings } from '../../queries/settings';
@@ -39,7 +40,7 @@ export function EncryptionCard({ progress }: { progress?: BackupProgress }): Rea
       finished: current.finishedAttachmentCount,
       count: current.attachmentCount,
     });
-    return `${countText} · ${sizeText}`;
+    return joinParts([countText, sizeText]);
   }
 
   return (

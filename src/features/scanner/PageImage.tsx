@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Size } from '../../domain/scan';
+import type { Size } from '../../domain/size';
 import { getEditedSize, type ScanPage } from '../../operations/scan-page';
 
 /** Returns the largest size within `bounds` that has the aspect ratio of the edited page. */

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Size } from '../../domain/scan';
+import type { Size } from '../../domain/size';
 import type { ScanPage } from '../../operations/scan-page';
 import { layoutStyles } from '../../ui/layout';
 

@@ -2,7 +2,7 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Size } from '../../domain/scan';
+import type { Size } from '../../domain/size';
 import type { CropRegion } from '../../services/image-processor';
 
 import { moveCrop, resizeCrop, type CropEdge } from './crop';
